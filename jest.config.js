@@ -1,0 +1,47 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'marked',
+];
+
+const properties = '<rootDir>/test/support/setupProperties.js';
+
+const common = { modulePathIgnorePatterns: ['<rootDir>/.local', '<rootDir>/dist'] };
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.js'],
+  setupFilesAfterEnv: [properties, '<rootDir>/test/support/setupPhone.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`, '/node_modules/@react-native/babel-preset/'],
+});
+
+const server = (displayName, testMatch, ...setup) => ({
+  ...common,
+  displayName,
+  testMatch,
+  setupFilesAfterEnv: [properties, ...setup],
+  transform: { '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    phone('ios'),
+    phone('android'),
+    server('node', ['<rootDir>/supabase/functions/**/*.test.js', '<rootDir>/dev/**/*.test.js']),
+    server('backend', ['<rootDir>/test/backend/**/*.test.js'], '<rootDir>/test/support/setupBackend.js'),
+  ],
+};

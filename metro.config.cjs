@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// Settings are inlined into transformed files, so a cache made for one backend must never serve another.
+config.cacheVersion = [process.env.EXPO_PUBLIC_SUPABASE_URL, process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY].join();
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/](backend|web|results)[\\/]/].flat();
+
+module.exports = withNativeWind(config, {
+  input: './src/global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
