@@ -1,0 +1,58 @@
+import ipaddr from 'ipaddr.js';
+import { readCapped } from './body.js';
+import { Failure } from './rules/failure.js';
+import { webAddress } from './rules/links.js';
+import { setting } from './settings.js';
+
+const MOST_REDIRECTS = 5;
+const TIMEOUT_MS = 15_000;
+const DEFAULT_MAX_BYTES = 2 * 1024 * 1024;
+
+const realNetwork = {
+  fetch: (url, options) => fetch(url, options),
+  async resolve(host, signal) {
+    const found = await Promise.allSettled(['A', 'AAAA'].map((type) => Deno.resolveDns(host, type, { signal })));
+    return found.flatMap(({ value }) => value ?? []);
+  },
+  allowedHosts: () => setting('FETCH_ALLOW_HOSTS')?.split(/[\s,]+/) ?? [],
+};
+
+const isPublic = (address) => ipaddr.process(address).range() === 'unicast';
+
+async function admit(address, network, signal) {
+  const url = webAddress(address);
+  if (!url || url.username || url.password) throw new Failure('link_refused');
+  if (network.allowedHosts().includes(url.host)) return url;
+
+  const host = url.hostname.replace(/^\[|\]$/g, '');
+  const addresses = ipaddr.isValid(host) ? [host] : await network.resolve(host, signal);
+  if (addresses.length === 0) throw new Failure('link_dead');
+  if (!addresses.every(isPublic)) throw new Failure('link_refused');
+  return url;
+}
+
+/**
+ * Fetches an address that did not come from the settings: `{url, contentType, bytes}`.
+ * Size and time are capped, and every hop must be a public address or a host that the settings allow.
+ */
+export async function guardedFetch(address, { maxBytes = DEFAULT_MAX_BYTES, network = realNetwork } = {}) {
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  let next = address;
+  try {
+    for (let hop = 0; hop <= MOST_REDIRECTS; hop += 1) {
+      const url = await admit(next, network, signal);
+      const response = await network.fetch(url.href, { redirect: 'manual', signal, headers: { 'user-agent': 'Castlark' } });
+      if (response.ok) {
+        const contentType = response.headers.get('content-type') ?? '';
+        return { url: url.href, contentType, bytes: await readCapped(response, maxBytes) };
+      }
+      await response.body?.cancel();
+      const location = response.status < 400 && response.headers.get('location');
+      if (!location) break;
+      next = new URL(location, url).href;
+    }
+  } catch (error) {
+    throw error instanceof Failure ? error : new Failure('link_dead', error);
+  }
+  throw new Failure('link_dead');
+}
