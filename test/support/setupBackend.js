@@ -1,0 +1,3 @@
+import { standIn } from './standIn.js';
+
+beforeEach(() => standIn.reset());
