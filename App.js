@@ -1,0 +1,6 @@
+import './src/global.css';
+import { Castlark } from './src/core/Castlark';
+
+export default function App() {
+  return <Castlark />;
+}

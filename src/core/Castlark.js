@@ -1,0 +1,35 @@
+import './i18n';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { missingSettings } from '@/shared/lib/settings';
+import { colors } from '@/shared/theme';
+import { ToastHost } from '@/shared/ui';
+import { AccountScope } from './AccountScope';
+import { CrashGuard, SettingsMissing } from './Fallbacks';
+import { Navigation } from './navigation/Navigation';
+import { useAppFonts } from './useAppFonts';
+
+export function Castlark() {
+  if (!useAppFonts()) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="light" />
+          <CrashGuard>
+            {missingSettings.length > 0 ? (
+              <SettingsMissing names={missingSettings} />
+            ) : (
+              <AccountScope>
+                <Navigation />
+              </AccountScope>
+            )}
+          </CrashGuard>
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Bubble, Chip, ChipRow, EmptyState, ScrollBody } from '@/shared/ui';
+
+/** A thread in which nothing has been said yet. */
+export function ThreadOpening({ agent, composer }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      {agent?.opener ? (
+        <Bubble text={agent.opener} />
+      ) : (
+        <EmptyState icon="chatbubbles-outline" title={agent?.name ?? t('chat.blankTitle')} text={agent?.tagline || t('chat.blankText')} />
+      )}
+      <ChipRow>
+        {agent?.starters.map((starter, index) => (
+          <Chip key={index} label={starter} disabled={composer.disabled} onPress={() => composer.send(starter)} />
+        ))}
+      </ChipRow>
+    </ScrollBody>
+  );
+}

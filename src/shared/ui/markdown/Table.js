@@ -1,0 +1,26 @@
+import { ScrollView, View } from 'react-native';
+import { Text } from '../Text';
+import { Inline } from './Inline';
+
+const widthFor = (cells) => Math.min(220, Math.max(64, ...cells.map(({ text }) => text.length * 9 + 24)));
+
+export function Table({ token: { header, rows, align } }) {
+  const widths = header.map((cell, column) => widthFor([cell, ...rows.map((row) => row[column])]));
+  return (
+    <ScrollView horizontal tabIndex={0} className="grow-0">
+      <View role="table" className="overflow-hidden rounded-lg border border-white/10">
+        {[header, ...rows].map((cells, line) => (
+          <View key={line} role="row" className={`flex-row ${line === 0 ? 'bg-white/5' : 'border-t border-white/10'}`}>
+            {cells.map((cell, column) => (
+              <View key={column} role={line === 0 ? 'columnheader' : 'cell'} className="p-2" style={{ width: widths[column] }}>
+                <Text variant="small" weight={line === 0 ? 'semibold' : 'regular'} style={{ textAlign: align[column] ?? 'left' }}>
+                  <Inline tokens={cell.tokens} />
+                </Text>
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
