@@ -21,6 +21,10 @@ export function AccountScope({ children }) {
     [],
   );
 
+  useEffect(() => {
+    queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  }, [member]);
+
   if (member === undefined) return null;
   return (
     <QueryClientProvider client={queryClient}>

@@ -38,7 +38,8 @@ export async function openOfflineCache(account) {
   };
   if (stopSaving) {
     stopSaving();
-    queryClient.resetQueries();
+    // Not `resetQueries`, which would refetch before the screens know who is signed in.
+    queryClient.getQueryCache().getAll().forEach((query) => query.reset());
     persistQueryClientSave(options);
   } else {
     // An unreadable cache is removed by the library, and costs only a refetch.

@@ -37,6 +37,7 @@ export function Input({ label, icon, end, invalid = false, frame = 'rounded-xl b
         style={[ONE_LINE, props.multiline && { lineHeight }]}
         className={`min-w-0 flex-1 px-3 py-2.5 text-ink web:outline-none ${props.multiline ? 'web:[field-sizing:content]' : 'min-h-12'} ${className}`}
       />
+      {end}
     </View>
   );
 }

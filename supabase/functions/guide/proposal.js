@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { agentText, BLANK_TEXT, CATEGORIES, pickFields, sameValue, TEXT_FIELDS } from '../_shared/rules/agent.js';
+import { agentText, BLANK_TEXT, CATEGORIES, pickFields, sameValue, TEXT_FIELDS, tidyList } from '../_shared/rules/agent.js';
 import { Failure } from '../_shared/rules/failure.js';
 
 const MOST_SUGGESTIONS = 4;
@@ -35,10 +35,8 @@ export const proposalSchema = (request) =>
     concerns: z.array(z.enum(TEXT_FIELDS)),
     patch: patchSchema(request),
     reply: z.string().trim().min(1),
-    suggestions: z.array(z.string()).transform((all) => cleanList(all).slice(0, MOST_SUGGESTIONS)),
+    suggestions: z.array(z.string()).transform((all) => tidyList(all).slice(0, MOST_SUGGESTIONS)),
   });
-
-const cleanList = (items) => [...new Set(items.map((item) => item.trim()).filter(Boolean))];
 
 /** The fields that a proposal may write: those that the request concerns, and in a first draft the blank ones. */
 function openFields(concerns, { draft, rework }) {
@@ -61,7 +59,7 @@ export function changesFrom({ concerns, patch }, request) {
   const drafting = !rework && isFirstDraft(draft);
   const values = { ...patch };
   if (patch.roleEdits?.length > 0) values.role = patch.roleEdits.reduce(editRole, draft.role);
-  for (const list of ['abilities', 'starters']) values[list] &&= cleanList(values[list]);
+  for (const list of ['abilities', 'starters']) values[list] &&= tidyList(values[list]);
 
   // A first message that describes no agent, such as a greeting, fills in only what it names.
   const fields = drafting && !values.role.trim() ? concerns : openFields(concerns, request);

@@ -2,10 +2,10 @@ import { spendAllowance } from '../_shared/backend.js';
 import { serve } from '../_shared/http.js';
 import { generateImage } from '../_shared/providers/images.js';
 import { screenRequest } from '../_shared/providers/model.js';
-import { agentText } from '../_shared/rules/agent.js';
+import { agentTextOf, PORTRAIT_FIELDS } from '../_shared/rules/agent.js';
 import { firstChars, oneLine } from '../_shared/rules/text.js';
 
-serve({ schema: agentText.pick({ name: true, tagline: true, role: true }) }, async ({ member, body }) => {
+serve({ schema: agentTextOf(PORTRAIT_FIELDS) }, async ({ member, body }) => {
   await spendAllowance(member);
   const prompt =
     `A friendly app avatar for an assistant called ${body.name}: ${firstChars(oneLine(body.tagline || body.role), 240)}. ` +

@@ -3,12 +3,12 @@ import { converse } from '../_shared/answer/converse.js';
 import { spendAllowance } from '../_shared/backend.js';
 import { eventStream, serve } from '../_shared/http.js';
 import { withinBudget } from '../_shared/prompting.js';
-import { agentText } from '../_shared/rules/agent.js';
+import { agentTextOf, TRIAL_FIELDS } from '../_shared/rules/agent.js';
 import { messageText, TRIAL_HISTORY_MOST } from '../_shared/rules/chat.js';
 import { historyChars } from '../_shared/settings.js';
 
 const schema = z.object({
-  agent: agentText.pick({ name: true, role: true, abilities: true, opener: true }),
+  agent: agentTextOf(TRIAL_FIELDS),
   history: z
     .array(z.object({ role: z.enum(['user', 'assistant']), text: z.string(), urls: z.array(z.string()).optional() }))
     .max(TRIAL_HISTORY_MOST)

@@ -1,5 +1,4 @@
-import { EMPTY_ANSWER, withEvent } from '#rules/chat';
-import { codeOf } from '#rules/failure';
+import { EMPTY_ANSWER, endingOf, withEvent } from '#rules/chat';
 
 /**
  * Asks one question and follows its answer. `show(live)` gets `{request, number, answer}` as it grows, and
@@ -12,17 +11,12 @@ export async function takeTurn({ request, number, onAccepted }, { stream, sync, 
   const update = (change) => show((live = { ...live, ...change }));
   show(live);
 
-  let ending = { status: 'done' };
-  try {
-    await stream(request, (event, data) => {
+  const ending = await endingOf(stream(request, (event, data) => {
       if (event !== 'start') return update({ answer: withEvent(live.answer, event, data) });
       answerId = data.answerId;
       onAccepted?.();
       update({ number: data.turn });
-    });
-  } catch (error) {
-    ending = { status: 'failed', error: codeOf(error), ...(codeOf(error) === 'refused' && EMPTY_ANSWER) };
-  }
+    }));
 
   // After a dropped stream, the server may have finished the answer or still be writing it.
   const stored = answerId && (await sync(request.threadId, live.number).catch(() => undefined));

@@ -41,7 +41,10 @@ export const TEXT_FIELDS = Object.keys(agentText.shape);
 
 export const BLANK_TEXT = { name: '', tagline: '', category: 'life', abilities: [], role: '', opener: '', starters: [] };
 
-export const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+export const sameValue = (a, b) => a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+
+/** A list without blank or repeated items. */
+export const tidyList = (items) => [...new Set(items.map((item) => item.trim()).filter(Boolean))];
 
 export const pickFields = (source, fields) => Object.fromEntries(fields.map((field) => [field, source[field]]));
 
@@ -50,3 +53,7 @@ export const GUIDE_TEXT_MAX = 50000;
 export const GUIDE_HISTORY_MOST = 20;
 export const AVATARS_PER_REQUEST = 40;
 export const REWORDABLE_FIELDS = ['name', 'role', 'opener', 'tagline'];
+export const TRIAL_FIELDS = ['name', 'role', 'abilities', 'opener'];
+export const PORTRAIT_FIELDS = ['name', 'role', 'tagline'];
+
+export const agentTextOf = (fields) => z.object(pickFields(agentText.shape, fields));

@@ -1,3 +1,4 @@
+import { codeOf } from './failure.js';
 import { boundedText } from './text.js';
 
 export const SEARCH_MODES = ['off', 'standard', 'enhanced', 'research'];
@@ -18,3 +19,10 @@ const EFFECTS = {
 
 /** An answer after one more event of its stream. The function stores, and the app shows, what this builds. */
 export const withEvent = (answer, event, data) => ({ ...answer, ...EFFECTS[event]?.(answer, data) });
+
+/** What the end of its stream adds to an answer. A refusal takes back whatever had been shown. */
+export const endingOf = (stream) =>
+  stream.then(
+    () => ({ status: 'done' }),
+    (error) => ({ status: 'failed', error: codeOf(error), ...(codeOf(error) === 'refused' && EMPTY_ANSWER) }),
+  );
