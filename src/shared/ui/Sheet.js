@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 export function Sheet({ title, visible = true, onClose, onDismiss, children }) {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export function Sheet({ title, visible = true, onClose, onDismiss, children }) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

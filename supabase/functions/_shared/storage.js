@@ -6,7 +6,7 @@ import { setting } from './settings.js';
 export async function storeObject(bucket, member, { bytes, type }) {
   const id = crypto.randomUUID();
   const key = objectKey(member, id);
-  await dataOf(backend.storage.from(bucket).upload(key, bytes, { contentType: type }));
+  await dataOf(backend.storage.from(bucket).upload(key, new Blob([bytes], { type })));
   return { id, key };
 }
 
