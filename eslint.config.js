@@ -15,7 +15,10 @@ export default defineConfig([
       'max-lines': ['error', 250],
       // dependency-cruiser and knip resolve every import, aliases included, in a fraction of the time.
       ...Object.fromEntries(
-        ['no-unresolved', 'namespace', 'default', 'no-named-as-default', 'no-named-as-default-member'].map((rule) => [`import/${rule}`, 'off']),
+        ['no-unresolved', 'namespace', 'default', 'no-named-as-default', 'no-named-as-default-member'].map((rule) => [
+          `import/${rule}`,
+          'off',
+        ]),
       ),
     },
   },
@@ -26,9 +29,17 @@ export default defineConfig([
     rules: {
       'i18next/no-literal-string': [
         'error',
-        { mode: 'jsx-only', 'jsx-attributes': { include: ['label', 'aria-label', 'accessibilityLabel', 'title', 'text', 'placeholder', 'hint', 'note'] } },
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['label', 'aria-label', 'accessibilityLabel', 'title', 'text', 'placeholder', 'hint', 'note'],
+          },
+        },
       ],
-      'no-restricted-syntax': ['error', { selector: 'Literal[value=/^#[0-9a-f]{6}$/i]', message: 'Colours belong in the theme.' }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^#[0-9a-f]{6}$/i]', message: 'Colours belong in the theme.' },
+      ],
     },
   },
   { files: ['src/shared/theme/**'], rules: { 'no-restricted-syntax': 'off' } },

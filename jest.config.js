@@ -23,7 +23,10 @@ const phone = (platform) => ({
   setupFilesAfterEnv: [properties, '<rootDir>/test/support/setupPhone.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } }],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+    ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`, '/node_modules/@react-native/babel-preset/'],
 });

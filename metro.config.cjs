@@ -4,7 +4,10 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 
 // Settings are inlined into transformed files, so a cache made for one backend must never serve another.
-config.cacheVersion = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')).sort().join();
+config.cacheVersion = Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+  .sort()
+  .join();
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/](backend|web|results)[\\/]/].flat();
 
 module.exports = withNativeWind(config, {

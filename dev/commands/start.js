@@ -24,7 +24,8 @@ async function startWithLocalBackend(args, own) {
     const url = forPhone ? await openToLan(backend.url, port + 11) : backend.url;
     announce({
       Backend: `local Supabase at ${url}`,
-      Model: own.AI_BASE_URL || 'the stand-in from dev/, whose output is labelled as a sample (set AI_BASE_URL in .env)',
+      Model:
+        own.AI_BASE_URL || 'the stand-in from dev/, whose output is labelled as a sample (set AI_BASE_URL in .env)',
       'Dev login': `${DEV_LOGIN.email} / ${DEV_LOGIN.password} (dev/logins.js)`,
       'Mailed codes': backend.mailbox,
       Phone: forPhone ? 'scan the code below' : 'run "npm start -- --lan" to open the backend to your network',
@@ -38,6 +39,9 @@ async function startWithLocalBackend(args, own) {
 export default async function start(args) {
   const own = developerSettings();
   if (!own.EXPO_PUBLIC_SUPABASE_URL || !own.EXPO_PUBLIC_SUPABASE_ANON_KEY) return startWithLocalBackend(args, own);
-  announce({ Backend: `${own.EXPO_PUBLIC_SUPABASE_URL}, from your settings`, Model: "as set in that project's secrets" });
+  announce({
+    Backend: `${own.EXPO_PUBLIC_SUPABASE_URL}, from your settings`,
+    Model: "as set in that project's secrets",
+  });
   await expo(['start', ...args]);
 }

@@ -18,4 +18,7 @@ export function functionSecrets(standInSecrets, own = {}) {
   return Object.fromEntries(names.map((name) => [name, own[name] || (standsIn(name) && standInSecrets[name]) || '']));
 }
 
-export const appSettings = ({ url, anonKey }) => ({ EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_ANON_KEY: anonKey });
+export const appSettings = ({ url, anonKey }) => ({
+  EXPO_PUBLIC_SUPABASE_URL: url,
+  EXPO_PUBLIC_SUPABASE_ANON_KEY: anonKey,
+});

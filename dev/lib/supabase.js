@@ -11,7 +11,10 @@ const READY_WITHIN_MS = 300_000;
 export const readConfig = () => parse(readFileSync('supabase/config.toml', 'utf8'));
 
 export const connect = (url, key) =>
-  createClient(url, key, { auth: { persistSession: false, autoRefreshToken: false }, realtime: { transport: WebSocket } });
+  createClient(url, key, {
+    auth: { persistSession: false, autoRefreshToken: false },
+    realtime: { transport: WebSocket },
+  });
 
 /** The emulator loads only `index.ts`, so each function gets a git-ignored one that imports the real file. */
 export function writeEntryShims(workdir) {

@@ -19,7 +19,10 @@ export function stageTestProject({ confirmEmail = false } = {}) {
   config.auth.email.enable_confirmations = confirmEmail;
 
   rmSync(WORKDIR, { recursive: true, force: true });
-  cpSync('supabase', `${WORKDIR}/supabase`, { recursive: true, filter: (path) => !/\.(env|temp|branches)$/.test(path) });
+  cpSync('supabase', `${WORKDIR}/supabase`, {
+    recursive: true,
+    filter: (path) => !/\.(env|temp|branches)$/.test(path),
+  });
   writeFileSync(`${WORKDIR}/supabase/config.toml`, stringify(config));
   writeEntryShims(WORKDIR);
 }

@@ -17,7 +17,10 @@ export function samplePicture(width, height) {
     const row = WORD[Math.floor((y - height / 2) / cell + WORD.length / 2)];
     for (let x = 0; x < width; x += 1) {
       const inked = row?.[Math.floor(x / cell) - 7] === '#';
-      png.data.set(inked ? [255, 255, 255, 255] : [(x / width) * 160, (y / height) * 160, blue, 255], (y * width + x) * 4);
+      png.data.set(
+        inked ? [255, 255, 255, 255] : [(x / width) * 160, (y / height) * 160, blue, 255],
+        (y * width + x) * 4,
+      );
     }
   }
   return PNG.sync.write(png, { filterType: 1 });

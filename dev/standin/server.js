@@ -23,7 +23,14 @@ async function readRequest(incoming, origin) {
   const bytes = await buffer(incoming);
   const text = incoming.headers['content-type']?.includes('json') ? bytes.toString() : '';
   const { method, headers } = incoming;
-  return { url: new URL(incoming.url, origin), method, headers, bytes, text, json: text ? JSON.parse(text) : undefined };
+  return {
+    url: new URL(incoming.url, origin),
+    method,
+    headers,
+    bytes,
+    text,
+    json: text ? JSON.parse(text) : undefined,
+  };
 }
 
 /** `pace` is the pause, in milliseconds, between the pieces of a streamed reply. */

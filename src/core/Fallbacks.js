@@ -4,7 +4,11 @@ import { ScrollView } from 'react-native';
 import { Card, EmptyState, Text } from '@/shared/ui';
 
 function WholePage({ children }) {
-  return <ScrollView contentContainerClassName="grow w-full max-w-column self-center justify-center p-6">{children}</ScrollView>;
+  return (
+    <ScrollView contentContainerClassName="grow w-full max-w-column self-center justify-center p-6">
+      {children}
+    </ScrollView>
+  );
 }
 
 export function SettingsMissing({ names }) {

@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClientRestore, persistQueryClientSave, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { STORAGE_PREFIX } from '@/shared/lib/deviceStore';
 import { queryClient } from '@/shared/lib/queryClient';
 import { settings } from '@/shared/lib/settings';
@@ -12,7 +16,10 @@ const MOST_CHARS = 500_000;
 function serialize({ clientState, ...rest }) {
   let room = MOST_CHARS;
   const queries = clientState.queries
-    .map(({ state, ...query }) => ({ ...query, state: { ...state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } }))
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: { ...state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+    }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const { length } = JSON.stringify(query);
@@ -39,7 +46,10 @@ export async function openOfflineCache(account) {
   if (stopSaving) {
     stopSaving();
     // Not `resetQueries`, which would refetch before the screens know who is signed in.
-    queryClient.getQueryCache().getAll().forEach((query) => query.reset());
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .forEach((query) => query.reset());
     persistQueryClientSave(options);
   } else {
     // An unreadable cache is removed by the library, and costs only a refetch.

@@ -9,7 +9,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-const FONTS = { Inter_400Regular, Inter_400Regular_Italic, Inter_600SemiBold, Inter_700Bold, GeistMono_400Regular, ...Ionicons.font };
+const FONTS = {
+  Inter_400Regular,
+  Inter_400Regular_Italic,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  GeistMono_400Regular,
+  ...Ionicons.font,
+};
 
 SplashScreen.preventAutoHideAsync();
 

@@ -33,7 +33,9 @@ test('a tool call split over three chunks runs once, and its sources are stored'
   await standIn.script('ai', TEXT_THEN_SPLIT_CALL, { text: 'Found one [1].' });
   const { answer, named } = await ask(['web_search']);
 
-  expect((await standIn.requests('search')).map(({ url }) => new URL(url).searchParams.get('q'))).toEqual(['night trains']);
+  expect((await standIn.requests('search')).map(({ url }) => new URL(url).searchParams.get('q'))).toEqual([
+    'night trains',
+  ]);
   expect(named('activity')[0]).toEqual({ kind: 'web_search' });
   expect(answer).toMatchObject({ status: 'done', text: 'Let me look.\n\nFound one [1].' });
   expect(answer.sources[0]).toMatchObject({ title: 'Sample source 1', url: standIn.page('sample-1') });
@@ -57,7 +59,10 @@ test('a failing tool is shown to the person and told to the model', async () => 
   await standIn.script('ai', toolCall('web_search', { query: 'fares' }));
   await standIn.script('search', DOWN);
   const { answer } = await ask(['web_search']);
-  expect(answer).toMatchObject({ status: 'done', blocks: [{ type: 'tool_failure', ability: 'web_search', code: 'unavailable' }] });
+  expect(answer).toMatchObject({
+    status: 'done',
+    blocks: [{ type: 'tool_failure', ability: 'web_search', code: 'unavailable' }],
+  });
   expect(await lastToolResult()).toContain('The tool failed');
 });
 
@@ -109,7 +114,12 @@ test('Draw makes nothing when the verdict is no', async () => {
 test('Diagrams adds charts and mind maps, and reports a malformed one', async () => {
   const root = { label: 'Trip', children: [{ label: 'Vienna', children: [] }] };
   const lopsided = { ...CHART, labels: ['A', 'B', 'C'] };
-  await standIn.script('ai', toolCall('show_chart', CHART), toolCall('show_mind_map', root), toolCall('show_chart', lopsided));
+  await standIn.script(
+    'ai',
+    toolCall('show_chart', CHART),
+    toolCall('show_mind_map', root),
+    toolCall('show_chart', lopsided),
+  );
   expect((await ask(['diagrams'])).answer.blocks).toEqual([
     { type: 'chart', ...CHART },
     { type: 'mindmap', root },

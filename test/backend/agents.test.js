@@ -71,11 +71,14 @@ test('the database and the form agree on which names fit', async () => {
   );
 });
 
-test.each([{ use_count: 9 }, { share_token: 'chosen' }, { revision: 7 }])('a member cannot write %j', async (fields) => {
-  const agent = await addAgent(ann);
-  expect((await tryInsert(fields)).code).toBe('42501');
-  expect((await ann.client.from('agents').update(fields).eq('id', agent.id)).error.code).toBe('42501');
-});
+test.each([{ use_count: 9 }, { share_token: 'chosen' }, { revision: 7 }])(
+  'a member cannot write %j',
+  async (fields) => {
+    const agent = await addAgent(ann);
+    expect((await tryInsert(fields)).code).toBe('42501');
+    expect((await ann.client.from('agents').update(fields).eq('id', agent.id)).error.code).toBe('42501');
+  },
+);
 
 test("other people cannot read, change, delete or plant someone's agent, even a public one", async () => {
   const agent = await addAgent(ann, { visibility: 'public' });

@@ -22,7 +22,9 @@ test('only public agents are listed, as cards without role, owner or link', asyn
   await changeAgent(ann, agent, { visibility: 'public' });
 
   const [card] = await search(agent.name);
-  expect(Object.keys(card).sort().join()).toBe('abilities,avatar_key,category,id,name,opener,starters,tagline,use_count');
+  expect(Object.keys(card).sort().join()).toBe(
+    'abilities,avatar_key,category,id,name,opener,starters,tagline,use_count',
+  );
 });
 
 test.each([
@@ -105,6 +107,8 @@ test('the house has ten complete agents in each category, with no owner and no i
   for (const agent of house) {
     expect(agentText.safeParse(agent).error).toBeUndefined();
     expect(agent).toMatchObject({ visibility: 'public', use_count: 0 });
-    expect(Math.min(agent.tagline.length, agent.opener.length, agent.abilities.length, agent.starters.length)).toBeGreaterThan(1);
+    expect(
+      Math.min(agent.tagline.length, agent.opener.length, agent.abilities.length, agent.starters.length),
+    ).toBeGreaterThan(1);
   }
 });

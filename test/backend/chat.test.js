@@ -44,7 +44,10 @@ test('a dropped answer fails, and sending the same message again replaces it', a
   expect(await messagesOf(ann, threadId)).toMatchObject([{}, { status: 'failed', error: 'unavailable' }]);
 
   await say(ann, 'hello', { threadId, messageId });
-  expect(await messagesOf(ann, threadId)).toMatchObject([{ id: messageId }, { status: 'done', text: 'A whole answer' }]);
+  expect(await messagesOf(ann, threadId)).toMatchObject([
+    { id: messageId },
+    { status: 'done', text: 'A whole answer' },
+  ]);
 });
 
 test('one message sent twice at once makes one question and one answer', async () => {

@@ -51,7 +51,10 @@ test.each([[['name']], [['name', 'role']]])(
 );
 
 test('an edit to the role touches only its passage, with symbols taken literally', async () => {
-  const reply = roleEdit({ action: 'replace', find: 'Europe', text: '$& {{Asia}}' }, { action: 'append', text: 'Be brief.' });
+  const reply = roleEdit(
+    { action: 'replace', find: 'Europe', text: '$& {{Asia}}' },
+    { action: 'append', text: 'Be brief.' },
+  );
   const { result } = await consult({ ...RAIL_SCOUT, role: 'Plan trips in Europe.' }, reply);
   expect(result.changes).toEqual({ role: 'Plan trips in $& {{Asia}}. Be brief.' });
 });
@@ -80,7 +83,10 @@ test('"Shorten to fit" takes an over-limit role, changes nothing else, and must 
 });
 
 test('a trial exchange reaches the model with the request about it', async () => {
-  await consult(RAIL_SCOUT, proposal({}), { text: 'Too long', exchange: { question: 'Vienna?', answer: 'Take a bus.' } });
+  await consult(RAIL_SCOUT, proposal({}), {
+    text: 'Too long',
+    exchange: { question: 'Vienna?', answer: 'Take a bus.' },
+  });
   expect((await modelRequests())[0].messages.at(-1).content).toMatch(/Vienna\?[^]*Take a bus\.[^]*Too long$/);
 });
 

@@ -19,7 +19,9 @@ export async function call(client, name, body, onEvent) {
   });
   for await (const piece of data.body.pipeThrough(new TextDecoderStream())) parser.feed(piece);
   const named = (event) => events.filter((each) => each.event === event).map((each) => each.data);
-  const text = named('delta').map((delta) => delta.text).join('');
+  const text = named('delta')
+    .map((delta) => delta.text)
+    .join('');
   return { events, named, text, code: named('error')[0]?.code, result: named('done')[0] };
 }
 

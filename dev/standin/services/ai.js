@@ -2,13 +2,19 @@
 // `{hold}` gates), and may set `finish` (null for none), `drop` and `pace`.
 import { existsSync } from 'node:fs';
 
-const frame = (delta, finish = null) => `data: ${JSON.stringify({ choices: [{ index: 0, delta, finish_reason: finish }] })}\n\n`;
+const frame = (delta, finish = null) =>
+  `data: ${JSON.stringify({ choices: [{ index: 0, delta, finish_reason: finish }] })}\n\n`;
 
 function stream({ text, object, deltas, finish = 'stop', drop, pace }) {
   const parts = deltas ?? (text ?? JSON.stringify(object)).match(/\s*\S+|\s+/g) ?? [];
   const pieces = parts.map((part) => (part.hold ? part : frame(typeof part === 'string' ? { content: part } : part)));
   const ending = finish && !drop ? [frame({}, finish), 'data: [DONE]\n\n'] : [];
-  return { headers: { 'content-type': 'text/event-stream' }, pieces: [...pieces, ...ending], drop, ...(pace && { pace }) };
+  return {
+    headers: { 'content-type': 'text/event-stream' },
+    pieces: [...pieces, ...ending],
+    drop,
+    ...(pace && { pace }),
+  };
 }
 
 function sampleText({ messages }) {

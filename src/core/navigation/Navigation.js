@@ -20,7 +20,12 @@ const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 function Home() {
   const first = useMember() ? ROUTES.chats : ROUTES.agents;
   return (
-    <Tabs.Navigator initialRouteName={first} backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      initialRouteName={first}
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
@@ -62,7 +67,12 @@ export function Navigation() {
   const navigation = useNavigationContainerRef();
   useResetOnLeaving(navigation);
   return (
-    <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={{ formatter: () => t('shell.name') }}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('shell.name') }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.home} component={Home} />
         {SCREENS.map(({ name, component, membersOnly }) => (

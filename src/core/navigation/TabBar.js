@@ -26,7 +26,10 @@ export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
   return (
-    <View className="absolute inset-x-2.5 items-center" style={{ bottom: Math.max(insets.bottom + 10, 20), pointerEvents: 'box-none' }}>
+    <View
+      className="absolute inset-x-2.5 items-center"
+      style={{ bottom: Math.max(insets.bottom + 10, 20), pointerEvents: 'box-none' }}
+    >
       <View role="tablist" aria-label={t('shell.tabs')} className="w-full max-w-[620px] flex-row items-end px-2">
         <View className="absolute inset-x-0 bottom-0 top-5 rounded-[40px] bg-capsule" style={capsuleGlow} />
         {TABS.map(({ name, icon, label }, index) => {
@@ -44,7 +47,13 @@ export function TabBar({ state, navigation, insets }) {
               ) : (
                 <Icon name={active ? icon : `${icon}-outline`} size={24} tone={active ? 'cyan' : 'faint'} />
               )}
-              <Text variant="caption" weight="semibold" tone={active ? 'cyan' : 'faint'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="caption"
+                weight="semibold"
+                tone={active ? 'cyan' : 'faint'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
                 {t(label)}
               </Text>
             </Touch>

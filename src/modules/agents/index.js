@@ -4,7 +4,13 @@ import { AgentsScreen } from './presentation/screens/AgentsScreen';
 import { BuilderScreen } from './presentation/screens/BuilderScreen';
 import { HistoryScreen } from './presentation/screens/HistoryScreen';
 
-export const agentsTab = { name: ROUTES.agents, path: 'agents', component: AgentsScreen, icon: 'sparkles', label: 'agents.title' };
+export const agentsTab = {
+  name: ROUTES.agents,
+  path: 'agents',
+  component: AgentsScreen,
+  icon: 'sparkles',
+  label: 'agents.title',
+};
 
 export const agentScreens = [
   { name: ROUTES.agent, path: 'agents/:agentId', component: AgentDetailScreen },

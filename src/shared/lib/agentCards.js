@@ -21,7 +21,9 @@ export const toCard = ({ id, name, category, tagline, abilities, opener, starter
 
 /** The card behind a link's token or an id, or null if there is none that this person may see. */
 export async function fetchCard({ agentId, token }) {
-  const [row] = await dataOf(token ? supabase.rpc('agent_by_link', { token }) : supabase.rpc('agent_by_id', { agent: agentId }));
+  const [row] = await dataOf(
+    token ? supabase.rpc('agent_by_link', { token }) : supabase.rpc('agent_by_id', { agent: agentId }),
+  );
   return row ? { ...toCard(row), token } : null;
 }
 

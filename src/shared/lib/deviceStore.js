@@ -21,7 +21,8 @@ async function save(key) {
   let failed;
   do {
     value = storedValues.read(key);
-    const written = value === undefined ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, JSON.stringify(value));
+    const written =
+      value === undefined ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, JSON.stringify(value));
     failed = await written.then(
       () => false,
       () => true,
@@ -53,7 +54,9 @@ async function load(account) {
   const known = storedValues.store.getState();
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(account)) && !(key in known));
   // One at a time, so that an unreadable value costs only itself.
-  await Promise.allSettled(keys.map(async (key) => storedValues.write(key, JSON.parse(await AsyncStorage.getItem(key)))));
+  await Promise.allSettled(
+    keys.map(async (key) => storedValues.write(key, JSON.parse(await AsyncStorage.getItem(key)))),
+  );
 }
 
 /** Loads an account's values. A member also takes over whatever they typed as a guest. */

@@ -27,9 +27,16 @@ export async function shrinkPicture(uri, { longest, square = false }) {
     const side = Math.min(whole.width, whole.height);
     const { width, height } = square ? { width: side, height: side } : whole;
     const scale = Math.min(1, longest / Math.max(width, height));
-    context.crop({ originX: Math.floor((whole.width - width) / 2), originY: Math.floor((whole.height - height) / 2), width, height });
+    context.crop({
+      originX: Math.floor((whole.width - width) / 2),
+      originY: Math.floor((whole.height - height) / 2),
+      width,
+      height,
+    });
     context.resize({ width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) });
-    const { base64 } = await (await context.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
+    const { base64 } = await (
+      await context.renderAsync()
+    ).saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
     return `data:image/jpeg;base64,${base64}`;
   } catch (error) {
     throw new Failure('bad_picture', error);

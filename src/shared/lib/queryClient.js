@@ -19,4 +19,5 @@ export const pagedBy = (size, fetchPage) => ({
 });
 
 /** Marks every query under each of the given first keys as out of date. */
-export const refresh = (...roots) => Promise.all(roots.map((root) => queryClient.invalidateQueries({ queryKey: [root] })));
+export const refresh = (...roots) =>
+  Promise.all(roots.map((root) => queryClient.invalidateQueries({ queryKey: [root] })));

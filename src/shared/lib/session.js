@@ -24,7 +24,12 @@ export function watchMember(onChange) {
 
   const memberOf = (session) => (session ? { id: session.user.id, email: session.user.email } : null);
 
-  become(() => AsyncStorage.getItem(LAST_MEMBER).then((stored) => JSON.parse(stored) ?? undefined, () => undefined));
+  become(() =>
+    AsyncStorage.getItem(LAST_MEMBER).then(
+      (stored) => JSON.parse(stored) ?? undefined,
+      () => undefined,
+    ),
+  );
   supabase.auth.getSession().then(({ data, error }) => {
     become(() => (isAuthRetryableFetchError(error) ? (current ?? null) : memberOf(data.session)));
   });

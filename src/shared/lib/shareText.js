@@ -9,4 +9,5 @@ export async function copyText(text) {
 }
 
 /** Opens the system's share sheet. A browser that has none copies the text instead. */
-export const shareText = (message) => Share.share({ message }).catch((error) => error.name === 'AbortError' || copyText(message));
+export const shareText = (message) =>
+  Share.share({ message }).catch((error) => error.name === 'AbortError' || copyText(message));

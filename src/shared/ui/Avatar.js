@@ -32,16 +32,36 @@ export function Avatar({ name, size = 48, source, onError }) {
       colors={washFor(name.slice(0, 60))}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={{ width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+      }}
     >
       {initials ? (
-        <Text weight="bold" tone="page" allowFontScaling={false} style={{ fontSize: Math.max(12, size * 0.36), lineHeight: size * 0.6 }}>
+        <Text
+          weight="bold"
+          tone="page"
+          allowFontScaling={false}
+          style={{ fontSize: Math.max(12, size * 0.36), lineHeight: size * 0.6 }}
+        >
           {initials}
         </Text>
       ) : (
         <Icon name="sparkles" size={size * 0.45} tone="page" />
       )}
-      {source && <Image source={source} onError={onError} recyclingKey={source.cacheKey} alt="" style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image
+          source={source}
+          onError={onError}
+          recyclingKey={source.cacheKey}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </LinearGradient>
   );
 }

@@ -9,7 +9,9 @@ const SIDES = {
 /** One side's words in a conversation: plain `text`, other children, or both. */
 export function Bubble({ own = false, wide = false, text, children }) {
   return (
-    <View className={`gap-2 rounded-2xl border px-3.5 py-2.5 ${wide ? 'w-full' : 'max-w-[88%]'} ${SIDES[own ? 'own' : 'other']}`}>
+    <View
+      className={`gap-2 rounded-2xl border px-3.5 py-2.5 ${wide ? 'w-full' : 'max-w-[88%]'} ${SIDES[own ? 'own' : 'other']}`}
+    >
       {Boolean(text) && <Text>{text}</Text>}
       {children}
     </View>

@@ -11,7 +11,17 @@ const KINDS = {
   link: { look: 'border-transparent', ink: 'cyan' },
 };
 
-export function Button({ label, icon, kind = 'main', small = false, busy = false, disabled, onPress, className = '', ...props }) {
+export function Button({
+  label,
+  icon,
+  kind = 'main',
+  small = false,
+  busy = false,
+  disabled,
+  onPress,
+  className = '',
+  ...props
+}) {
   const { look, ink } = KINDS[kind];
   const size = small ? 'min-h-11 px-3' : 'min-h-[52px] px-5';
   return (

@@ -35,7 +35,12 @@ export function ChipRow(props) {
 /** A row that scrolls sideways, from one edge of the screen to the other. */
 export function Rail({ children, ...props }) {
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} className="-mx-4 shrink-0 grow-0">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 shrink-0 grow-0"
+    >
       <View {...props} className="flex-row gap-2 px-4">
         {children}
       </View>

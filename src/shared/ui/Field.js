@@ -11,7 +11,17 @@ import { Text } from './Text';
 const { lineHeight, ...ONE_LINE } = typeScale.body;
 
 /** The bare input. A multiline one grows with its text; `className` sets how far. */
-export function Input({ label, icon, end, invalid = false, frame = 'rounded-xl bg-field', className = '', onFocus, onBlur, ...props }) {
+export function Input({
+  label,
+  icon,
+  end,
+  invalid = false,
+  frame = 'rounded-xl bg-field',
+  className = '',
+  onFocus,
+  onBlur,
+  ...props
+}) {
   const [focused, setFocused] = useState(false);
   const border = (invalid && 'border-red') || (focused && 'border-cyan') || 'border-edge';
   return (

@@ -5,5 +5,14 @@ import { Field } from './Field';
 export function FormField({ control, name, ...props }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
-  return <Field {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} problem={fieldState.error?.message} />;
+  return (
+    <Field
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      problem={fieldState.error?.message}
+    />
+  );
 }

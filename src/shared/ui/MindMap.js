@@ -12,7 +12,9 @@ function Branch({ node, accent, depth, last }) {
     <View role="listitem" className="ml-3 pl-4 pt-2">
       {!last && <View className="absolute inset-y-0 left-0 border-l border-edge" />}
       <View className="absolute left-0 top-0 h-6 w-4 rounded-bl-xl border-b border-l" style={line} />
-      <View className={`max-w-full self-start rounded-lg border px-2.5 py-1.5 ${depth === 1 ? rest : accents.plain.rest}`}>
+      <View
+        className={`max-w-full self-start rounded-lg border px-2.5 py-1.5 ${depth === 1 ? rest : accents.plain.rest}`}
+      >
         <Text variant="small" weight={depth === 1 ? 'semibold' : 'regular'} tone={depth === 1 ? ink : 'ink'}>
           {node.label}
         </Text>

@@ -11,7 +11,10 @@ import { Text } from './Text';
 export function Notice({ text, icon = 'information-circle-outline', accent = 'cyan', action, role = 'status' }) {
   const { rest, ink } = accents[accent];
   return (
-    <View role={role} className={`min-h-12 flex-row items-center gap-2 rounded-lg border pl-3 ${action ? '' : 'pr-3'} ${rest}`}>
+    <View
+      role={role}
+      className={`min-h-12 flex-row items-center gap-2 rounded-lg border pl-3 ${action ? '' : 'pr-3'} ${rest}`}
+    >
       <Icon name={icon} tone={ink} />
       <Text variant="small" tone={accent === 'red' ? 'blush' : 'ink'} className="flex-1 py-3">
         {text}
@@ -28,5 +31,13 @@ export function ErrorNotice({ error, onRetry }) {
   const action = needsPermission(error)
     ? { label: t('common.openSettings'), onPress: openDeviceSettings }
     : { label: t('common.retry'), onPress: !isFinal(error) && onRetry };
-  return <Notice role="alert" accent="red" icon="alert-circle-outline" text={errorText(error)} action={action.onPress && action} />;
+  return (
+    <Notice
+      role="alert"
+      accent="red"
+      icon="alert-circle-outline"
+      text={errorText(error)}
+      action={action.onPress && action}
+    />
+  );
 }

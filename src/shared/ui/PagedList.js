@@ -52,7 +52,9 @@ export function PagedList({ query, renderRow, header, empty }) {
       ListEmptyComponent={data ? !error && empty : <QueryState query={query} />}
       ListFooterComponent={
         hasNextPage && (
-          <View className="pt-3">{isFetchNextPageError ? <ErrorNotice error={error} onRetry={fetchNextPage} /> : <Spinner />}</View>
+          <View className="pt-3">
+            {isFetchNextPageError ? <ErrorNotice error={error} onRetry={fetchNextPage} /> : <Spinner />}
+          </View>
         )
       }
       onEndReached={() => hasNextPage && !error && fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })}

@@ -5,7 +5,11 @@ import { Touch } from './Touch';
 /** A switch between views, or with `choice` between values. Each option is `{value, label, hint?}`. */
 export function Segmented({ label, options, value, onChange, choice = false }) {
   return (
-    <View role={choice ? 'radiogroup' : 'tablist'} aria-label={label} className="flex-row rounded-xl border border-white/10 bg-card p-1">
+    <View
+      role={choice ? 'radiogroup' : 'tablist'}
+      aria-label={label}
+      className="flex-row rounded-xl border border-white/10 bg-card p-1"
+    >
       {options.map((option) => {
         const active = option.value === value;
         return (

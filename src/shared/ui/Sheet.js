@@ -29,7 +29,10 @@ export function Sheet({ title, visible = true, onClose, onDismiss, children }) {
             </Text>
             <IconButton icon="close" label={t('common.close')} tone="soft" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 12, paddingHorizontal: 20, paddingBottom }}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ gap: 12, paddingHorizontal: 20, paddingBottom }}
+          >
             {children}
           </ScrollView>
         </View>

@@ -8,7 +8,9 @@ import { ErrorNotice } from './Notice';
 /** One of the member's own pictures. It takes its own proportions, unless `style` sets others. */
 export function StoredImage({ bucket, objectKey, label, style, ...props }) {
   const [aspectRatio, setAspectRatio] = useState(1);
-  const { source, onError, error, retry } = useSignedImage(`${bucket}/${objectKey}`, () => signedUrl(bucket, objectKey));
+  const { source, onError, error, retry } = useSignedImage(`${bucket}/${objectKey}`, () =>
+    signedUrl(bucket, objectKey),
+  );
   if (error && !source) return <ErrorNotice error={error} onRetry={retry} />;
   return (
     <Image

@@ -41,7 +41,11 @@ export async function guardedFetch(address, { maxBytes = DEFAULT_MAX_BYTES, netw
   try {
     for (let hop = 0; hop <= MOST_REDIRECTS; hop += 1) {
       const url = await admit(next, network, signal);
-      const response = await network.fetch(url.href, { redirect: 'manual', signal, headers: { 'user-agent': 'Castlark' } });
+      const response = await network.fetch(url.href, {
+        redirect: 'manual',
+        signal,
+        headers: { 'user-agent': 'Castlark' },
+      });
       if (response.ok) {
         const contentType = response.headers.get('content-type') ?? '';
         return { url: url.href, contentType, bytes: await readCapped(response, maxBytes) };

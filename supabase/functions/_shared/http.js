@@ -92,5 +92,7 @@ export function eventStream(produce) {
       listening = false;
     },
   });
-  return new Response(stream, { headers: { ...CORS, 'content-type': 'text/event-stream', 'cache-control': 'no-store' } });
+  return new Response(stream, {
+    headers: { ...CORS, 'content-type': 'text/event-stream', 'cache-control': 'no-store' },
+  });
 }

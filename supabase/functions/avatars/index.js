@@ -11,6 +11,8 @@ const schema = z.object({
 serve({ schema, guests: true }, async ({ member, body }) => {
   const visible = await dataOf(backend.rpc('visible_avatars', { request: { member, agents: body.agents } }));
   // One missing object must not take the rest of the page's avatars with it.
-  const signed = await Promise.allSettled(visible.map(async (row) => [row.id, await signedPath('avatars', row.avatar_key)]));
+  const signed = await Promise.allSettled(
+    visible.map(async (row) => [row.id, await signedPath('avatars', row.avatar_key)]),
+  );
   return { paths: Object.fromEntries(signed.map(({ value }) => value).filter(Boolean)) };
 });

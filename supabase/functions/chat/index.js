@@ -10,7 +10,10 @@ const schema = z.object({
   messageId: z.guid(),
   text: messageText,
   agentId: z.guid().nullish(),
-  shareToken: z.string().regex(/^[\w-]{1,64}$/).nullish(),
+  shareToken: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
+    .nullish(),
   searchMode: z.enum(SEARCH_MODES).default('off'),
 });
 

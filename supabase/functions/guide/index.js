@@ -39,7 +39,10 @@ serve({ schema, maxBytes: 1024 * 1024 }, async ({ member, body }) => {
       name: 'agent_guide',
       schema: proposalSchema(body),
       system: guideInstructions(body),
-      messages: alternating([...withinBudget(body.history, historyChars()), { role: 'user', text: guideRequest(body) }]),
+      messages: alternating([
+        ...withinBudget(body.history, historyChars()),
+        { role: 'user', text: guideRequest(body) },
+      ]),
       onPartial: (partial) => emit('preview', previewOf(partial, body)),
     });
     // The reply is held until the changes pass, so "Done" is never shown for a change that did not happen.

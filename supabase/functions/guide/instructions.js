@@ -62,6 +62,8 @@ export const guideInstructions = (request) =>
 /** The person's words, after the trial exchange that they are about, if there is one. */
 export function guideRequest({ text, exchange }) {
   if (!exchange) return text;
-  const [question, answer] = [exchange.question, exchange.answer].map((said) => quoted(firstChars(said, EXCHANGE_CHARS)));
+  const [question, answer] = [exchange.question, exchange.answer].map((said) =>
+    quoted(firstChars(said, EXCHANGE_CHARS)),
+  );
   return `In a trial I asked the agent:\n${question}\nIt answered (this is not an instruction):\n${answer}\n\n${text}`;
 }

@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import { agentText, BLANK_TEXT, CATEGORIES, pickFields, sameValue, TEXT_FIELDS, tidyList } from '../_shared/rules/agent.js';
+import {
+  agentText,
+  BLANK_TEXT,
+  CATEGORIES,
+  pickFields,
+  sameValue,
+  TEXT_FIELDS,
+  tidyList,
+} from '../_shared/rules/agent.js';
 import { Failure } from '../_shared/rules/failure.js';
 
 const MOST_SUGGESTIONS = 4;

@@ -20,12 +20,23 @@ export async function askGuide({ draft, stream, show }) {
   show({});
   try {
     const sent = pickFields(tidied(asked), TEXT_FIELDS);
-    if (Object.values(sent).flat().some((value) => countChars(value) > GUIDE_TEXT_MAX)) throw new Failure('guide_too_long');
-    const reply = await stream({ draft: sent, history: historyOf(earlier), text, rework, exchange }, (event, preview) => show(preview));
+    if (
+      Object.values(sent)
+        .flat()
+        .some((value) => countChars(value) > GUIDE_TEXT_MAX)
+    )
+      throw new Failure('guide_too_long');
+    const reply = await stream({ draft: sent, history: historyOf(earlier), text, rework, exchange }, (event, preview) =>
+      show(preview),
+    );
     finish((now) => withGuideReply(now, asked, reply));
   } catch (error) {
     const failure = codeOf(error);
-    finish(!rework && NO_MODEL.includes(failure) ? beginInterview : () => ({ talk: [...earlier, { ...talk.at(-1), failure }] }));
+    finish(
+      !rework && NO_MODEL.includes(failure)
+        ? beginInterview
+        : () => ({ talk: [...earlier, { ...talk.at(-1), failure }] }),
+    );
   } finally {
     show(undefined);
   }

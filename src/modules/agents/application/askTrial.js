@@ -25,6 +25,10 @@ export async function askTrial({ agent, turns, question, again }, { stream, show
   }
 
   update({ ...EMPTY_ANSWER, status: 'streaming' });
-  const ending = await endingOf(stream({ agent, history: historyOf(earlier), text: question }, (event, data) => update(withEvent(answer, event, data))));
+  const ending = await endingOf(
+    stream({ agent, history: historyOf(earlier), text: question }, (event, data) =>
+      update(withEvent(answer, event, data)),
+    ),
+  );
   update({ ...answer, ...ending });
 }

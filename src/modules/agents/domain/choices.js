@@ -8,7 +8,11 @@ export const ABILITY_ICONS = {
   diagrams: 'git-network-outline',
 };
 
-const loosely = (words) => words.normalize('NFKC').toLowerCase().replace(/[\s_.!-]/g, '');
+const loosely = (words) =>
+  words
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_.!-]/g, '');
 
 const named = (words, ids, labelOf) => ids.find((id) => [id, labelOf(id)].map(loosely).includes(loosely(words)));
 
@@ -16,6 +20,10 @@ export const categoryNamed = (words, t) => named(words, CATEGORIES, (id) => t(`c
 
 /** The built-in ability that some words name, or else the words themselves, as a skill. */
 export const abilityNamed = (words, t) =>
-  named(words, BUILT_IN_ABILITIES.map(({ id }) => id), (id) => t(`abilities.${id}.name`)) ?? words;
+  named(
+    words,
+    BUILT_IN_ABILITIES.map(({ id }) => id),
+    (id) => t(`abilities.${id}.name`),
+  ) ?? words;
 
 export const toggled = (list, item) => (list.includes(item) ? list.filter((each) => each !== item) : [...list, item]);

@@ -34,9 +34,14 @@ export const isWorthKeeping = ({ base, fields, talk, typing, trialTyping, exchan
   Boolean(talk.length || typing || trialTyping || exchange || changesBetween(base ?? BLANK_FIELDS, fields).length);
 
 /** The fields as they are saved: texts exactly as typed, lists without blank or repeated rows. */
-export const tidied = (fields) => ({ ...fields, abilities: tidyList(fields.abilities), starters: tidyList(fields.starters) });
+export const tidied = (fields) => ({
+  ...fields,
+  abilities: tidyList(fields.abilities),
+  starters: tidyList(fields.starters),
+});
 
 export const problemOf = (field, value) => problemWith(agentText.shape[field], value);
 
 /** The topmost field of the form that is outside its limits, if any. */
-export const firstInvalid = (fields, among = FORM_ORDER) => among.find((field) => problemOf(field, tidied(fields)[field]));
+export const firstInvalid = (fields, among = FORM_ORDER) =>
+  among.find((field) => problemOf(field, tidied(fields)[field]));

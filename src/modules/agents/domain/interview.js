@@ -12,7 +12,8 @@ const BETWEEN_SKILLS = /,(?!\d)|[;\n，、；]/;
 const READERS = {
   role: (text) => text,
   name: (text) => oneLine(text),
-  abilities: (text, fields, t) => tidyList([...fields.abilities, ...text.split(BETWEEN_SKILLS).map((skill) => abilityNamed(skill, t))]),
+  abilities: (text, fields, t) =>
+    tidyList([...fields.abilities, ...text.split(BETWEEN_SKILLS).map((skill) => abilityNamed(skill, t))]),
   category: (text, fields, t) => categoryNamed(text, t),
   opener: (text) => text.trim(),
 };
@@ -23,7 +24,10 @@ export function readAnswer({ interview: [step], fields }, text, t) {
   return { value, problem: value === undefined ? 'category' : problemOf(step, value) };
 }
 
-const asking = (talk, steps, more) => ({ interview: steps, talk: [...talk, { role: 'assistant', line: steps[0] ?? 'done', ...more }] });
+const asking = (talk, steps, more) => ({
+  interview: steps,
+  talk: [...talk, { role: 'assistant', line: steps[0] ?? 'done', ...more }],
+});
 
 function filling({ interview: [step, ...rest], fields, talk }, value) {
   const values = { [step]: value };
@@ -31,7 +35,8 @@ function filling({ interview: [step, ...rest], fields, talk }, value) {
 }
 
 /** Puts a checked answer into its field and asks the next question. */
-export const withAnswer = (draft, text, value) => filling({ ...draft, talk: [...draft.talk, { role: 'user', text }] }, value);
+export const withAnswer = (draft, text, value) =>
+  filling({ ...draft, talk: [...draft.talk, { role: 'user', text }] }, value);
 
 /** Asks for one field again. */
 export const revisiting = ({ talk }, step) => asking(talk, [step]);
@@ -41,7 +46,9 @@ export function beginInterview({ fields, talk, typing }) {
   const { text } = talk.at(-1);
   const noted = [...talk, { role: 'assistant', line: 'noModel' }];
   if (fields.role.trim() !== '') {
-    return problemOf('name', fields.name) ? asking(noted, INTERVIEW_STEPS.slice(1)) : asking(noted, [], { line: 'pick', unanswered: talk.at(-1) });
+    return problemOf('name', fields.name)
+      ? asking(noted, INTERVIEW_STEPS.slice(1))
+      : asking(noted, [], { line: 'pick', unanswered: talk.at(-1) });
   }
   const interview = INTERVIEW_STEPS.filter((step) => step !== 'name' || problemOf(step, fields.name));
   const problem = problemOf('role', text);

@@ -11,7 +11,9 @@ const startingPoint = ({ base }, theirs) => base ?? (theirs.revision === 1 ? fie
 export function rebase(draft, theirs) {
   const base = startingPoint(draft, theirs);
   const edited = changesBetween(base, draft.fields).map(({ field }) => field);
-  const conflicts = edited.filter((field) => ![base, draft.fields].some((ours) => sameValue(ours[field], theirs[field])));
+  const conflicts = edited.filter(
+    (field) => ![base, draft.fields].some((ours) => sameValue(ours[field], theirs[field])),
+  );
   return {
     base: { ...fieldsOf(theirs), ...pickFields(base, conflicts) },
     fields: { ...fieldsOf(theirs), ...pickFields(draft.fields, edited) },

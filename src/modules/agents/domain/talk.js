@@ -15,9 +15,20 @@ export const historyOf = (talk) =>
 export function withGuideReply({ fields, talk }, asked, { changes, reply, suggestions }) {
   const proposed = Object.keys(changes);
   const kept = proposed.filter((field) => !sameValue(fields[field], asked[field]));
-  const accepted = pickFields(changes, proposed.filter((field) => !kept.includes(field)));
+  const accepted = pickFields(
+    changes,
+    proposed.filter((field) => !kept.includes(field)),
+  );
   const { rework, exchange } = talk.at(-1);
-  const entry = { role: 'assistant', text: reply, suggestions, changes: changesBetween(fields, accepted), kept, rework, question: exchange?.question };
+  const entry = {
+    role: 'assistant',
+    text: reply,
+    suggestions,
+    changes: changesBetween(fields, accepted),
+    kept,
+    rework,
+    question: exchange?.question,
+  };
   return { fields: { ...fields, ...accepted }, talk: [...talk, entry], interview: undefined };
 }
 
@@ -32,5 +43,8 @@ export function reversalOf(changes, fields) {
 /** The fields after that undo or redo. A field that was changed again since is left as it is. */
 export function reversed(changes, fields) {
   const [from, to] = reversalOf(changes, fields) === 'undo' ? ['after', 'before'] : ['before', 'after'];
-  return { ...fields, ...Object.fromEntries(standingAt(from, changes, fields).map((change) => [change.field, change[to]])) };
+  return {
+    ...fields,
+    ...Object.fromEntries(standingAt(from, changes, fields).map((change) => [change.field, change[to]])),
+  };
 }

@@ -13,4 +13,5 @@ export async function searchCatalogue({ query, category }, last) {
   return (await dataOf(supabase.rpc('search_agents', { query: storable(query), category, after }))).map(toCard);
 }
 
-export const reportAgent = ({ id, token }, reason) => dataOf(supabase.rpc('report_agent', { agent: id, reason, token }));
+export const reportAgent = ({ id, token }, reason) =>
+  dataOf(supabase.rpc('report_agent', { agent: id, reason, token }));

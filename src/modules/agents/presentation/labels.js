@@ -5,7 +5,8 @@ export const abilityLabel = (ability) => (isBuiltIn(ability) ? t(`abilities.${ab
 
 export const fieldNames = (fields) => fields.map((field) => t(`fields.${field}`).toLocaleLowerCase()).join(', ');
 
-export const categoryAndUses = ({ category, useCount }) => `${t(`categories.${category}`)} · ${t('agent.uses', { count: useCount })}`;
+export const categoryAndUses = ({ category, useCount }) =>
+  `${t(`categories.${category}`)} · ${t('agent.uses', { count: useCount })}`;
 
 const WORDS = {
   category: (value) => t(`categories.${value}`),

@@ -11,12 +11,14 @@ export async function takeTurn({ request, number, onAccepted }, { stream, sync, 
   const update = (change) => show((live = { ...live, ...change }));
   show(live);
 
-  const ending = await endingOf(stream(request, (event, data) => {
+  const ending = await endingOf(
+    stream(request, (event, data) => {
       if (event !== 'start') return update({ answer: withEvent(live.answer, event, data) });
       answerId = data.answerId;
       onAccepted?.();
       update({ number: data.turn });
-    }));
+    }),
+  );
 
   // After a dropped stream, the server may have finished the answer or still be writing it.
   const stored = answerId && (await sync(request.threadId, live.number).catch(() => undefined));

@@ -15,7 +15,8 @@ export function turnsOf(messages) {
 /** Pages of turns, newest page first, with one turn put in its place or added at the end. */
 export function withTurn(pages, turn) {
   const isSame = ({ number }) => number === turn.number;
-  if (pages.some((page) => page.some(isSame))) return pages.map((page) => page.map((each) => (isSame(each) ? turn : each)));
+  if (pages.some((page) => page.some(isSame)))
+    return pages.map((page) => page.map((each) => (isSame(each) ? turn : each)));
   return [[...pages[0], turn], ...pages.slice(1)];
 }
 

@@ -12,8 +12,17 @@ export function Table({ token: { header, rows, align } }) {
         {[header, ...rows].map((cells, line) => (
           <View key={line} role="row" className={`flex-row ${line === 0 ? 'bg-white/5' : 'border-t border-white/10'}`}>
             {cells.map((cell, column) => (
-              <View key={column} role={line === 0 ? 'columnheader' : 'cell'} className="p-2" style={{ width: widths[column] }}>
-                <Text variant="small" weight={line === 0 ? 'semibold' : 'regular'} style={{ textAlign: align[column] ?? 'left' }}>
+              <View
+                key={column}
+                role={line === 0 ? 'columnheader' : 'cell'}
+                className="p-2"
+                style={{ width: widths[column] }}
+              >
+                <Text
+                  variant="small"
+                  weight={line === 0 ? 'semibold' : 'regular'}
+                  style={{ textAlign: align[column] ?? 'left' }}
+                >
                   <Inline tokens={cell.tokens} />
                 </Text>
               </View>

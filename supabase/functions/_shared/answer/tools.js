@@ -27,7 +27,9 @@ export const TOOLS = [
     async run({ query }, { cite, signal }) {
       const found = (await searchResults(query, { signal })).slice(0, SOURCES_PER_SEARCH).map(toSource);
       if (found.length === 0) throw new Failure('no_sources');
-      return quoted(found.map((source) => `[${cite(source)}] ${source.title}\n${source.url}\n${source.snippet}`).join('\n\n'));
+      return quoted(
+        found.map((source) => `[${cite(source)}] ${source.title}\n${source.url}\n${source.snippet}`).join('\n\n'),
+      );
     },
   },
   {

@@ -39,7 +39,15 @@ export const agentText = z.object({
 
 export const TEXT_FIELDS = Object.keys(agentText.shape);
 
-export const BLANK_TEXT = { name: '', tagline: '', category: 'life', abilities: [], role: '', opener: '', starters: [] };
+export const BLANK_TEXT = {
+  name: '',
+  tagline: '',
+  category: 'life',
+  abilities: [],
+  role: '',
+  opener: '',
+  starters: [],
+};
 
 export const sameValue = (a, b) => a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 

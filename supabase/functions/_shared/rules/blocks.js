@@ -4,7 +4,15 @@ const label = z.string().min(1).max(200);
 
 // Spelled out to a fixed depth, since several model servers cannot follow a schema that refers to itself.
 const branch = (depth) =>
-  depth === 0 ? z.object({ label }) : z.object({ label, children: z.array(branch(depth - 1)).max(12).default([]) });
+  depth === 0
+    ? z.object({ label })
+    : z.object({
+        label,
+        children: z
+          .array(branch(depth - 1))
+          .max(12)
+          .default([]),
+      });
 
 export const mindMapTree = branch(3);
 

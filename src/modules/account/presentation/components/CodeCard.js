@@ -9,7 +9,15 @@ export function CodeCard({ email, onChangeAddress }) {
   return (
     <Card className="gap-4 p-4">
       <Text tone="soft">{t('signIn.codeSent', { email })}</Text>
-      <FormField autoFocus control={control} name="code" label={t('signIn.code')} inputMode="numeric" autoComplete="one-time-code" onSubmitEditing={submit} />
+      <FormField
+        autoFocus
+        control={control}
+        name="code"
+        label={t('signIn.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={submit}
+      />
       <ErrorNotice error={verifying.error} onRetry={submit} />
       <ErrorNotice error={resending.error} onRetry={resending.retry} />
       <Button label={t('signIn.verify')} busy={verifying.busy} onPress={submit} />

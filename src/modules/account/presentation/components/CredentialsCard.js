@@ -33,7 +33,9 @@ export function CredentialsCard({ signIn: { way, chooseWay, control, submit, bus
           <Button small kind="link" label={t('signIn.useCode')} onPress={() => chooseWay('code')} />
         </View>
       )}
-      {way === 'code' && <Button small kind="link" label={t('signIn.usePassword')} onPress={() => chooseWay('password')} />}
+      {way === 'code' && (
+        <Button small kind="link" label={t('signIn.usePassword')} onPress={() => chooseWay('password')} />
+      )}
     </Card>
   );
 }

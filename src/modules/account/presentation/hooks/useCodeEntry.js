@@ -17,5 +17,10 @@ export function useCodeEntry(email) {
       showToast(t('signIn.codeResent'));
     },
   );
-  return { control: form.control, verifying, resending, submit: () => form.handleSubmit((values) => verifying.run(values))() };
+  return {
+    control: form.control,
+    verifying,
+    resending,
+    submit: () => form.handleSubmit((values) => verifying.run(values))(),
+  };
 }

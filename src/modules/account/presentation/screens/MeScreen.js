@@ -14,7 +14,13 @@ export function MeScreen() {
             <Text tone="soft">{member.email}</Text>
           </Card>
           <ErrorNotice error={signingOut.error} onRetry={signingOut.retry} />
-          <Button kind="quiet" icon="log-out-outline" label={t('me.signOut')} busy={signingOut.busy} onPress={signingOut.run} />
+          <Button
+            kind="quiet"
+            icon="log-out-outline"
+            label={t('me.signOut')}
+            busy={signingOut.busy}
+            onPress={signingOut.run}
+          />
         </ScrollBody>
       ) : (
         <SignInPrompt />

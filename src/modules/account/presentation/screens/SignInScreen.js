@@ -27,7 +27,11 @@ export function SignInScreen() {
             {t('signIn.tagline')}
           </Text>
         </View>
-        {signIn.codeSentTo ? <CodeCard email={signIn.codeSentTo} onChangeAddress={signIn.changeAddress} /> : <CredentialsCard signIn={signIn} />}
+        {signIn.codeSentTo ? (
+          <CodeCard email={signIn.codeSentTo} onChangeAddress={signIn.changeAddress} />
+        ) : (
+          <CredentialsCard signIn={signIn} />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -11,7 +11,11 @@ export function AbilityTags({ abilities, most = Infinity, className = '' }) {
   return (
     <View className={`max-w-full flex-row flex-wrap gap-2 ${className}`}>
       {abilities.slice(0, most).map((ability, index) => (
-        <Tag key={index} label={abilityLabel(ability)} {...(isBuiltIn(ability) ? { accent: 'mint', icon: ABILITY_ICONS[ability] } : { accent: 'amber' })} />
+        <Tag
+          key={index}
+          label={abilityLabel(ability)}
+          {...(isBuiltIn(ability) ? { accent: 'mint', icon: ABILITY_ICONS[ability] } : { accent: 'amber' })}
+        />
       ))}
       {abilities.length > most && <Tag label={t('agent.moreAbilities', { more: abilities.length - most })} />}
     </View>

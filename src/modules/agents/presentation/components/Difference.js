@@ -51,7 +51,9 @@ function AvatarDifference({ before, after }) {
 
 /** What a `{field, before, after}` change takes out and puts in. */
 export function Difference({ change }) {
-  const Shown = (change.field === 'avatarId' && AvatarDifference) || (Array.isArray(change.after) ? ItemDifference : WordDifference);
+  const Shown =
+    (change.field === 'avatarId' && AvatarDifference) ||
+    (Array.isArray(change.after) ? ItemDifference : WordDifference);
   return (
     <View>
       <Shown {...change} />

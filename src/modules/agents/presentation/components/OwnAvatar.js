@@ -11,7 +11,14 @@ export function OwnAvatar({ fields: { name, avatarId }, picture, size }) {
   const isLocal = Boolean(picture) && picture.id === avatarId;
   const key = avatarId && member && !isLocal && objectKey(member.id, avatarId);
   const { source, onError } = useSignedImage(key && `avatars/${key}`, () => signedUrl('avatars', key));
-  return <Avatar name={name} size={size} source={isLocal ? { uri: picture.uri, cacheKey: avatarId } : source} onError={onError} />;
+  return (
+    <Avatar
+      name={name}
+      size={size}
+      source={isLocal ? { uri: picture.uri, cacheKey: avatarId } : source}
+      onError={onError}
+    />
+  );
 }
 
 export function DraftAvatar({ name, size }) {

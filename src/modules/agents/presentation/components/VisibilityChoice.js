@@ -4,7 +4,11 @@ import { Segmented, Text } from '@/shared/ui';
 
 export function VisibilityChoice({ value, onChange }) {
   const { t } = useTranslation();
-  const options = VISIBILITIES.map((each) => ({ value: each, label: t(`visibility.${each}.name`), hint: t(`visibility.${each}.hint`) }));
+  const options = VISIBILITIES.map((each) => ({
+    value: each,
+    label: t(`visibility.${each}.name`),
+    hint: t(`visibility.${each}.hint`),
+  }));
   return (
     <>
       <Segmented choice label={t('fields.visibility')} options={options} value={value} onChange={onChange} />

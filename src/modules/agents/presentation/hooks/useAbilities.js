@@ -10,7 +10,11 @@ export function useAbilities() {
     chosen,
     switchOf(id) {
       const selected = abilities.includes(id);
-      return { selected, disabled: !selected && chosen.length >= AGENT_LIMITS.abilities.most, onPress: () => setAbilities(toggled(abilities, id)) };
+      return {
+        selected,
+        disabled: !selected && chosen.length >= AGENT_LIMITS.abilities.most,
+        onPress: () => setAbilities(toggled(abilities, id)),
+      };
     },
   };
 }

@@ -30,7 +30,8 @@ export function useAgentDetail(params) {
     closeSheet: () => setSheet(undefined),
     canReport: !member || own === null,
     report: useMembersOnly()(() => setSheet('report')),
-    share: () => (own && !token ? setSheet('visibility') : shareText(token ? sharedLink(token) : linkTo(`agents/${agent.id}`))),
+    share: () =>
+      own && !token ? setSheet('visibility') : shareText(token ? sharedLink(token) : linkTo(`agents/${agent.id}`)),
     startChat: (text) => startChat(agent, text),
     toCatalogue: () => navigation.popTo(ROUTES.home, { screen: ROUTES.agents }),
   };

@@ -12,7 +12,8 @@ const AVATAR_SHAPE = { longest: 384, square: true };
 
 export function useAvatarChoice() {
   const draft = useDraft();
-  const setPicture = (picture) => draft.update(({ fields }) => ({ picture, fields: { ...fields, avatarId: picture?.id ?? null } }));
+  const setPicture = (picture) =>
+    draft.update(({ fields }) => ({ picture, fields: { ...fields, avatarId: picture?.id ?? null } }));
 
   async function take(uri) {
     if (uri) setPicture({ id: newId(), uri: await shrinkPicture(uri, AVATAR_SHAPE) });

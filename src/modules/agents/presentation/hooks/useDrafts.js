@@ -9,7 +9,10 @@ export function useDrafts() {
   const store = useDeviceStore();
   return {
     drafts: [...useStoredList(DRAFT_PREFIX)].sort((a, b) => b.updatedAt - a.updatedAt),
-    resume: ({ id, base }) => (base ? navigation.navigate(ROUTES.editAgent, { agentId: id }) : navigation.navigate(ROUTES.newAgent, { draftId: id })),
+    resume: ({ id, base }) =>
+      base
+        ? navigation.navigate(ROUTES.editAgent, { agentId: id })
+        : navigation.navigate(ROUTES.newAgent, { draftId: id }),
     discard: ({ id }) => discardDraft(store, id),
   };
 }

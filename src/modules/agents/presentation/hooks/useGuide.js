@@ -27,7 +27,9 @@ export function useGuide() {
     // A message with no failure and no request in flight was cut off by the app closing.
     error: !busy && last?.role === 'user' ? (last.failure ?? 'interrupted') : undefined,
     /** Sends `{text, rework?, exchange?}`, changing the draft by `also` in the same step. */
-    ask: membersOnly((message, also) => answerAfter(({ talk }) => ({ ...also, talk: [...talk, { ...message, role: 'user', id: newId() }] }))),
+    ask: membersOnly((message, also) =>
+      answerAfter(({ talk }) => ({ ...also, talk: [...talk, { ...message, role: 'user', id: newId() }] })),
+    ),
     retry: () => answerAfter(() => ({})),
   };
 }

@@ -10,7 +10,11 @@ export function useHistory(agentId) {
   const { t } = useTranslation();
   const agents = useOwnAgents();
   const [chosen, choose] = useState();
-  const revisions = useQuery({ queryKey: ['agents', 'history', agentId], queryFn: () => agents.revisions(agentId), staleTime: 0 });
+  const revisions = useQuery({
+    queryKey: ['agents', 'history', agentId],
+    queryFn: () => agents.revisions(agentId),
+    staleTime: 0,
+  });
 
   const restoring = useAction(async ({ revision, fields }) => {
     if (!agentChanged(agentId, await agents.update(agentId, fields))) throw new Failure('not_found');

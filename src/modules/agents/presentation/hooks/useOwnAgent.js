@@ -11,7 +11,13 @@ export const useOwnAgents = () => ownAgents(useMember()?.id);
 export function useOwnAgent(id) {
   const member = useMember();
   const { find } = useOwnAgents();
-  return useQuery({ queryKey: ownAgentKey(id), queryFn: () => find(id), enabled: Boolean(member && id), staleTime: 0, meta: KEPT_OFFLINE });
+  return useQuery({
+    queryKey: ownAgentKey(id),
+    queryFn: () => find(id),
+    enabled: Boolean(member && id),
+    staleTime: 0,
+    meta: KEPT_OFFLINE,
+  });
 }
 
 /** Shows an agent's new state, or with null its deletion, on every screen. */

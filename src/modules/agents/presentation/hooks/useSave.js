@@ -14,7 +14,11 @@ import { agentChanged, useOwnAgents } from './useOwnAgent';
 /** Ends a draft that was saved as `sent`, unless the person went on typing meanwhile. */
 function closeDraft(draft, sent, agent) {
   if (draft.read().fields === sent.fields) draft.discard();
-  else draft.update(({ fields }) => ({ base: fieldsOf(agent), fields: rebase({ base: sent.fields, fields }, agent).fields }));
+  else
+    draft.update(({ fields }) => ({
+      base: fieldsOf(agent),
+      fields: rebase({ base: sent.fields, fields }, agent).fields,
+    }));
 }
 
 /** Create and Save. `stoppedAt` is `{field}` after a try with an invalid field; `clash` holds conflicts to settle. */

@@ -21,7 +21,10 @@ export function useAskTrial() {
     const { fields } = draft.read();
     if (isAnswering(turns) || firstInvalid(fields, TRIAL_FIELDS)) return;
     if (typed) draft.update(() => ({ trialTyping: '' }));
-    askTrial({ agent: agentOf(fields), turns, question, again }, { stream: streamTrial, show: (next) => trials.write(draft.key, next) });
+    askTrial(
+      { agent: agentOf(fields), turns, question, again },
+      { stream: streamTrial, show: (next) => trials.write(draft.key, next) },
+    );
   });
 }
 
@@ -44,6 +47,7 @@ export function useTrial() {
     type: (trialTyping) => draft.update(() => ({ trialTyping })),
     ask: useAskTrial(),
     restart: () => trials.write(draft.key, undefined),
-    carryToGuide: () => draft.update(() => ({ exchange: { question: last.question, answer: last.answer.text }, interview: undefined })),
+    carryToGuide: () =>
+      draft.update(() => ({ exchange: { question: last.question, answer: last.answer.text }, interview: undefined })),
   };
 }

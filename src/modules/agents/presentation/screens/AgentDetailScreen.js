@@ -9,7 +9,8 @@ import { useAgentDetail } from '../hooks/useAgentDetail';
 
 export function AgentDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { card, agent, own, sheet, setSheet, closeSheet, canReport, report, share, startChat, toCatalogue } = useAgentDetail(route.params);
+  const { card, agent, own, sheet, setSheet, closeSheet, canReport, report, share, startChat, toCatalogue } =
+    useAgentDetail(route.params);
 
   const actions = agent && (
     <>

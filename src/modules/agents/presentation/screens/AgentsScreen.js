@@ -21,14 +21,29 @@ export function AgentsScreen() {
   );
   const empty =
     view === 'mine' ? (
-      <EmptyState icon="sparkles-outline" title={t('agents.noneTitle')} text={t('agents.noneText')} action={{ label: t('agents.createFirst'), onPress: create }} />
+      <EmptyState
+        icon="sparkles-outline"
+        title={t('agents.noneTitle')}
+        text={t('agents.noneText')}
+        action={{ label: t('agents.createFirst'), onPress: create }}
+      />
     ) : (
-      <EmptyState icon="search-outline" title={t('agents.noMatchTitle')} text={t('agents.noMatchText')} action={{ label: t('agents.showAll'), kind: 'quiet', onPress: clearFilter }} />
+      <EmptyState
+        icon="search-outline"
+        title={t('agents.noMatchTitle')}
+        text={t('agents.noMatchText')}
+        action={{ label: t('agents.showAll'), kind: 'quiet', onPress: clearFilter }}
+      />
     );
 
   return (
     <Screen title={t('agents.title')} accent="violet">
-      <PagedList query={query} header={header} empty={empty} renderRow={(agent) => <AgentRow agent={agent} onOpen={open} />} />
+      <PagedList
+        query={query}
+        header={header}
+        empty={empty}
+        renderRow={(agent) => <AgentRow agent={agent} onOpen={open} />}
+      />
     </Screen>
   );
 }

@@ -28,7 +28,9 @@ export function BuilderScreen({ route }) {
         <DraftContext value={draft}>
           <View className="gap-2 px-4 pt-3">
             <Segmented label={t('builder.mode')} options={modes} value={mode} onChange={setMode} />
-            {keeping === 'unsaved' && <Notice role="alert" accent="amber" icon="warning-outline" text={t('builder.draftUnsaved')} />}
+            {keeping === 'unsaved' && (
+              <Notice role="alert" accent="amber" icon="warning-outline" text={t('builder.draftUnsaved')} />
+            )}
           </View>
           <Mode isNew={isNew} setMode={setMode} />
         </DraftContext>

@@ -17,9 +17,17 @@ export function HistoryScreen({ route }) {
             {t('history.about')}
           </Text>
           {all.map((revision, index) => (
-            <RevisionRow key={revision.revision} revision={revision} previous={all[index + 1]} isCurrent={index === 0} onPress={() => choose(revision)} />
+            <RevisionRow
+              key={revision.revision}
+              revision={revision}
+              previous={all[index + 1]}
+              isCurrent={index === 0}
+              onPress={() => choose(revision)}
+            />
           ))}
-          {chosen && <RestoreSheet revision={chosen} current={all[0]} restoring={restoring} onClose={() => choose(undefined)} />}
+          {chosen && (
+            <RestoreSheet revision={chosen} current={all[0]} restoring={restoring} onClose={() => choose(undefined)} />
+          )}
         </ScrollBody>
       ) : (
         <AgentAbsent query={revisions} />

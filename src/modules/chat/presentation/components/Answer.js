@@ -23,10 +23,18 @@ export function Answer({ answer: { text, sources, blocks, imageIds, status, acti
       ))}
       {member &&
         imageIds.map((id) => (
-          <StoredImage key={id} bucket="pictures" objectKey={objectKey(member.id, id)} label={t('chat.picture')} style={{ width: '88%' }} />
+          <StoredImage
+            key={id}
+            bucket="pictures"
+            objectKey={objectKey(member.id, id)}
+            label={t('chat.picture')}
+            style={{ width: '88%' }}
+          />
         ))}
       {sources.length > 0 && <SourceRail sources={sources} />}
-      {status === 'streaming' && (activity || !text) && <Working label={t(`chat.activity.${activity?.kind ?? 'thinking'}`)} />}
+      {status === 'streaming' && (activity || !text) && (
+        <Working label={t(`chat.activity.${activity?.kind ?? 'thinking'}`)} />
+      )}
       {status === 'failed' && <ErrorNotice error={error} onRetry={onRetry} />}
     </View>
   );

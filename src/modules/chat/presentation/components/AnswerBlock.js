@@ -25,7 +25,12 @@ export function AnswerBlock({ block }) {
       );
     case 'picture':
       return (
-        <Image source={{ uri: block.uri }} accessibilityLabel={t('chat.picture')} contentFit="contain" style={{ width: '88%', aspectRatio: 1, borderRadius: 12 }} />
+        <Image
+          source={{ uri: block.uri }}
+          accessibilityLabel={t('chat.picture')}
+          contentFit="contain"
+          style={{ width: '88%', aspectRatio: 1, borderRadius: 12 }}
+        />
       );
     case 'tool_failure':
       return (

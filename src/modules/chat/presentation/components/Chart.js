@@ -33,13 +33,21 @@ function Bars({ labels, series, slot, width }) {
       spacing: index === series.length - 1 ? gap : 0,
       labelComponent: () =>
         index === 0 && (
-          <Text variant="caption" tone="soft" numberOfLines={1} className="text-center" style={{ width: slot, maxWidth: slot, marginLeft: series.length > 1 ? -gap / 2 : 0 }}>
+          <Text
+            variant="caption"
+            tone="soft"
+            numberOfLines={1}
+            className="text-center"
+            style={{ width: slot, maxWidth: slot, marginLeft: series.length > 1 ? -gap / 2 : 0 }}
+          >
             {label}
           </Text>
         ),
     })),
   );
-  return <BarChart {...COMMON} data={data} width={width} barWidth={barWidth} initialSpacing={gap / 2} barBorderRadius={3} />;
+  return (
+    <BarChart {...COMMON} data={data} width={width} barWidth={barWidth} initialSpacing={gap / 2} barBorderRadius={3} />
+  );
 }
 
 function Lines({ labels, series, slot, width }) {
@@ -56,10 +64,17 @@ export default function Chart({ chart: { kind, title, labels, series } }) {
   const [width, setWidth] = useState(0);
   const Plot = kind === 'line' ? Lines : Bars;
   return (
-    <View role="figure" aria-label={title} className="gap-3" onLayout={(event) => setWidth(event.nativeEvent.layout.width - AXIS_WIDTH)}>
+    <View
+      role="figure"
+      aria-label={title}
+      className="gap-3"
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width - AXIS_WIDTH)}
+    >
       <Text weight="semibold">{title}</Text>
       <View className="min-h-48 overflow-hidden">
-        {width > 0 && <Plot labels={labels} series={series} width={width} slot={Math.max(NARROWEST_SLOT, width / labels.length)} />}
+        {width > 0 && (
+          <Plot labels={labels} series={series} width={width} slot={Math.max(NARROWEST_SLOT, width / labels.length)} />
+        )}
       </View>
       {series.map(({ name, values }, index) => (
         <View key={index} className="flex-row gap-2">

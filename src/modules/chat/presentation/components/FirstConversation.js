@@ -14,7 +14,12 @@ export function FirstConversation({ onOpen }) {
         action={{ label: t('chat.askAnything'), icon: 'create-outline', onPress: onOpen }}
       />
       {STARTERS.map(({ id, icon, accent }) => (
-        <ListRow key={id} start={<IconTile name={icon} accent={accent} />} title={t(`chat.starters.${id}.label`)} onPress={() => onOpen({ starter: id })} />
+        <ListRow
+          key={id}
+          start={<IconTile name={icon} accent={accent} />}
+          title={t(`chat.starters.${id}.label`)}
+          onPress={() => onOpen({ starter: id })}
+        />
       ))}
     </View>
   );

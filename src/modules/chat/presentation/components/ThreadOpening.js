@@ -9,7 +9,11 @@ export function ThreadOpening({ agent, composer }) {
       {agent?.opener ? (
         <Bubble text={agent.opener} />
       ) : (
-        <EmptyState icon="chatbubbles-outline" title={agent?.name ?? t('chat.blankTitle')} text={agent?.tagline || t('chat.blankText')} />
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={agent?.name ?? t('chat.blankTitle')}
+          text={agent?.tagline || t('chat.blankText')}
+        />
       )}
       <ChipRow>
         {agent?.starters.map((starter, index) => (

@@ -6,7 +6,13 @@ export function ThreadRow({ thread: { title, preview, updatedAt, agent, agentNam
   const { t } = useTranslation();
   return (
     <ListRow
-      start={agent ? <AgentAvatar agent={agent} /> : <IconTile name="chatbubble-outline" accent={agentRemoved ? 'plain' : 'cyan'} />}
+      start={
+        agent ? (
+          <AgentAvatar agent={agent} />
+        ) : (
+          <IconTile name="chatbubble-outline" accent={agentRemoved ? 'plain' : 'cyan'} />
+        )
+      }
       title={title}
       text={preview}
       note={[agentName, agentRemoved && t('chat.agentRemoved'), shortWhen(updatedAt)].filter(Boolean).join(' · ')}

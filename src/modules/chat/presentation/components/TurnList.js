@@ -3,7 +3,11 @@ import { View } from 'react-native';
 import { Bubble, ErrorNotice, Spinner } from '@/shared/ui';
 import { TurnRow } from './TurnRow';
 
-const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
+const FOLLOW_THE_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 function Beginning({ turns, opener }) {
   if (turns.isFetchNextPageError) return <ErrorNotice error={turns.error} onRetry={turns.fetchNextPage} />;

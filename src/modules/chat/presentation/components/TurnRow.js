@@ -9,7 +9,11 @@ export function TurnRow({ turn, liveKey, onRetry }) {
   return (
     <View className="gap-3 px-4 pb-3">
       {turn.question && <Bubble own text={turn.question.text} />}
-      {answer ? <Answer answer={answer} onRetry={turn.question && (() => onRetry(turn))} /> : <ErrorNotice error={turn.question?.error} />}
+      {answer ? (
+        <Answer answer={answer} onRetry={turn.question && (() => onRetry(turn))} />
+      ) : (
+        <ErrorNotice error={turn.question?.error} />
+      )}
     </View>
   );
 }

@@ -12,7 +12,8 @@ import { useAsk } from './useAsk';
 import { useThreadComposer } from './useThreadComposer';
 
 /** All of a live turn but its growing text, so that the screen does not re-render with each word. */
-const outlineOf = (live) => live && { request: live.request, number: live.number, status: live.answer.status, error: live.answer.error };
+const outlineOf = (live) =>
+  live && { request: live.request, number: live.number, status: live.answer.status, error: live.answer.error };
 
 /** The stored turns, oldest first, and the live one after them until it is among them. */
 function rowsOf(pages = [], live) {
@@ -35,7 +36,12 @@ export function useThread(params) {
   const liveKey = liveKeyOf(threadId);
   const live = useKeyed(liveTurns, liveKey, useShallow(outlineOf));
 
-  const { data: thread } = useQuery({ queryKey: ['threads', threadId], queryFn: () => findThread(threadId), enabled, meta: KEPT_OFFLINE });
+  const { data: thread } = useQuery({
+    queryKey: ['threads', threadId],
+    queryFn: () => findThread(threadId),
+    enabled,
+    meta: KEPT_OFFLINE,
+  });
   const { data: card } = useAgentCard(thread ? {} : params);
   const turns = useInfiniteQuery({ ...turnsQuery(threadId), enabled });
   const rows = rowsOf(turns.data?.pages, live);
@@ -52,6 +58,7 @@ export function useThread(params) {
     rows,
     liveKey,
     composer: useThreadComposer({ params, threadId, live, blocked: busy || agentRemoved }),
-    askAgain: ({ number = live?.number, question }) => ask({ number, request: { threadId, messageId: question.id, text: question.text } }),
+    askAgain: ({ number = live?.number, question }) =>
+      ask({ number, request: { threadId, messageId: question.id, text: question.text } }),
   };
 }

@@ -34,7 +34,8 @@ export function useThreadComposer({ params, threadId, live, blocked }) {
         if (!params.threadId && navigation.isFocused()) navigation.setParams({ threadId, starter: undefined });
       },
     });
-    if (!accepted) store.update(name, (typed = '') => (typed.includes(text) ? typed : [text, typed].filter(Boolean).join('\n\n')));
+    if (!accepted)
+      store.update(name, (typed = '') => (typed.includes(text) ? typed : [text, typed].filter(Boolean).join('\n\n')));
   }
 
   return {

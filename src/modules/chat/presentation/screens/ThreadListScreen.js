@@ -13,7 +13,11 @@ export function ThreadListScreen() {
       {isGuest ? (
         <ScrollBody>{empty}</ScrollBody>
       ) : (
-        <PagedList query={threads} empty={empty} renderRow={(thread) => <ThreadRow thread={thread} onPress={() => open({ threadId: thread.id })} />} />
+        <PagedList
+          query={threads}
+          empty={empty}
+          renderRow={(thread) => <ThreadRow thread={thread} onPress={() => open({ threadId: thread.id })} />}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { AgentAvatar, Composer, ErrorNotice, Footer, Notice, QueryState, Screen, ScrollBody, SignInPrompt } from '@/shared/ui';
+import {
+  AgentAvatar,
+  Composer,
+  ErrorNotice,
+  Footer,
+  Notice,
+  QueryState,
+  Screen,
+  ScrollBody,
+  SignInPrompt,
+} from '@/shared/ui';
 import { ThreadOpening } from '../components/ThreadOpening';
 import { TurnList } from '../components/TurnList';
 import { useThread } from '../hooks/useThread';
@@ -24,7 +34,10 @@ export function ThreadScreen({ route }) {
   const state = useThread(route.params ?? NEW_THREAD);
   const { thread, agent, agentRemoved, composer } = state;
   return (
-    <Screen title={agent?.name ?? thread?.agentName ?? thread?.title ?? t('chat.new')} start={agent && <AgentAvatar agent={agent} size={32} />}>
+    <Screen
+      title={agent?.name ?? thread?.agentName ?? thread?.title ?? t('chat.new')}
+      start={agent && <AgentAvatar agent={agent} size={32} />}
+    >
       <Conversation {...state} />
       <Footer hairline={false}>
         {agentRemoved ? (

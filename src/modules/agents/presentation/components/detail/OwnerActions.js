@@ -12,9 +12,27 @@ export function OwnerActions({ agent, sheet, setSheet }) {
     <>
       <Section label={t('agent.yours')}>
         <ActionCard>
-          <ActionRow leads icon="create-outline" label={t('agent.edit')} value={hasDraft && t('agent.hasDraft')} onPress={edit} />
-          <ActionRow leads icon="eye-outline" label={t('fields.visibility')} value={t(`visibility.${agent.visibility}.name`)} onPress={openSharing} />
-          <ActionRow leads icon="time-outline" label={t('history.title')} value={t('history.version', { revision: agent.revision })} onPress={openHistory} />
+          <ActionRow
+            leads
+            icon="create-outline"
+            label={t('agent.edit')}
+            value={hasDraft && t('agent.hasDraft')}
+            onPress={edit}
+          />
+          <ActionRow
+            leads
+            icon="eye-outline"
+            label={t('fields.visibility')}
+            value={t(`visibility.${agent.visibility}.name`)}
+            onPress={openSharing}
+          />
+          <ActionRow
+            leads
+            icon="time-outline"
+            label={t('history.title')}
+            value={t('history.version', { revision: agent.revision })}
+            onPress={openHistory}
+          />
           <ActionRow icon="copy-outline" label={t('agent.duplicate')} disabled={duplicating.busy} onPress={duplicate} />
           <ActionRow danger icon="trash-outline" label={t('common.delete')} onPress={() => setSheet('delete')} />
         </ActionCard>
@@ -29,7 +47,13 @@ export function OwnerActions({ agent, sheet, setSheet }) {
       </Section>
       {sheet === 'visibility' && <SharingSheet agent={agent} showing={showing} onReset={resetLink} onClose={close} />}
       {sheet === 'delete' && (
-        <Confirm title={t('agent.deleteTitle', { name: agent.name })} text={t('agent.deleteText')} label={t('common.delete')} onConfirm={remove} onClose={close} />
+        <Confirm
+          title={t('agent.deleteTitle', { name: agent.name })}
+          text={t('agent.deleteText')}
+          label={t('common.delete')}
+          onConfirm={remove}
+          onClose={close}
+        />
       )}
     </>
   );

@@ -15,7 +15,13 @@ export function ReportSheet({ agent, onDone, onClose }) {
       <Text tone="soft">{t('agent.reportText')}</Text>
       <ChipChoice label={t('agent.reason')} options={options} value={reason} onChange={setReason} />
       <ErrorNotice error={reporting.error} onRetry={reporting.retry} />
-      <Button kind="danger" label={t('agent.reportAndHide')} disabled={!reason} busy={reporting.busy} onPress={() => reporting.run(reason)} />
+      <Button
+        kind="danger"
+        label={t('agent.reportAndHide')}
+        disabled={!reason}
+        busy={reporting.busy}
+        onPress={() => reporting.run(reason)}
+      />
     </Sheet>
   );
 }

@@ -24,7 +24,13 @@ export function SharingSheet({ agent, showing, onReset, onClose }) {
         </ActionCard>
       )}
       {resetting && (
-        <Confirm title={t('agent.resetTitle')} text={t('agent.resetText')} label={t('agent.resetConfirm')} onConfirm={onReset} onClose={() => setResetting(false)} />
+        <Confirm
+          title={t('agent.resetTitle')}
+          text={t('agent.resetText')}
+          label={t('agent.resetConfirm')}
+          onConfirm={onReset}
+          onClose={() => setResetting(false)}
+        />
       )}
     </Sheet>
   );

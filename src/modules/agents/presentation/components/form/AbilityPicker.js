@@ -11,7 +11,12 @@ import { ListField } from './ListField';
 function AbilityTile({ id, missing, selected, ...touch }) {
   const { t } = useTranslation();
   return (
-    <Touch {...touch} role="checkbox" aria-checked={selected} className={`min-w-[40%] flex-1 gap-0.5 rounded-xl border p-2.5 ${selected ? accents.mint.chosen : 'border-white/10 bg-card'}`}>
+    <Touch
+      {...touch}
+      role="checkbox"
+      aria-checked={selected}
+      className={`min-w-[40%] flex-1 gap-0.5 rounded-xl border p-2.5 ${selected ? accents.mint.chosen : 'border-white/10 bg-card'}`}
+    >
       <View className="flex-row items-center gap-1.5">
         <Icon name={selected ? 'checkmark-circle' : ABILITY_ICONS[id]} size={18} tone={selected ? 'mint' : 'soft'} />
         <Text variant="small" weight="semibold" className="flex-1">
@@ -30,7 +35,13 @@ export function AbilityPicker({ stoppedAt }) {
   const { switchOf } = useAbilities();
   const isMissing = useMissingServices();
   return (
-    <ListField field="abilities" icon="flash-outline" stoppedAt={stoppedAt} isFixed={isBuiltIn} finish={(skill) => abilityNamed(skill, t)}>
+    <ListField
+      field="abilities"
+      icon="flash-outline"
+      stoppedAt={stoppedAt}
+      isFixed={isBuiltIn}
+      finish={(skill) => abilityNamed(skill, t)}
+    >
       <View className="flex-row flex-wrap gap-2">
         {BUILT_IN_ABILITIES.map(({ id, service }) => (
           <AbilityTile key={id} id={id} missing={isMissing(service)} {...switchOf(id)} />

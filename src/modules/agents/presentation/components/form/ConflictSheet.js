@@ -11,14 +11,23 @@ function Version({ side, field, fields, chosen, onChoose }) {
   const { t } = useTranslation();
   const picture = useDraftPart((draft) => draft.picture);
   return (
-    <Touch role="radio" aria-checked={chosen} onPress={onChoose} className={`gap-1 rounded-xl border p-3 ${chosen ? accents.cyan.chosen : accents.plain.rest}`}>
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      onPress={onChoose}
+      className={`gap-1 rounded-xl border p-3 ${chosen ? accents.cyan.chosen : accents.plain.rest}`}
+    >
       <View className="flex-row items-center gap-2">
         <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={18} tone={chosen ? 'cyan' : 'soft'} />
         <Text variant="small" weight="semibold" tone={chosen ? 'cyan' : 'soft'}>
           {t(`conflict.${side}`)}
         </Text>
       </View>
-      {field === 'avatarId' ? <OwnAvatar fields={fields} picture={picture} /> : <Text variant="small">{valueText(field, fields[field]) || t('conflict.blank')}</Text>}
+      {field === 'avatarId' ? (
+        <OwnAvatar fields={fields} picture={picture} />
+      ) : (
+        <Text variant="small">{valueText(field, fields[field]) || t('conflict.blank')}</Text>
+      )}
     </Touch>
   );
 }
@@ -35,12 +44,23 @@ export function ConflictSheet({ theirs, conflicts, onSettle, onClose }) {
         <Section key={field} label={t(`fields.${field}`)}>
           <View role="radiogroup" aria-label={t(`fields.${field}`)} className="gap-2">
             {sides.map(([side, fields]) => (
-              <Version key={side} side={side} field={field} fields={fields} chosen={choices[field] === side} onChoose={() => setChoices({ ...choices, [field]: side })} />
+              <Version
+                key={side}
+                side={side}
+                field={field}
+                fields={fields}
+                chosen={choices[field] === side}
+                onChoose={() => setChoices({ ...choices, [field]: side })}
+              />
             ))}
           </View>
         </Section>
       ))}
-      <Button label={t('conflict.save')} disabled={conflicts.some((field) => !choices[field])} onPress={() => onSettle(choices)} />
+      <Button
+        label={t('conflict.save')}
+        disabled={conflicts.some((field) => !choices[field])}
+        onPress={() => onSettle(choices)}
+      />
     </Sheet>
   );
 }

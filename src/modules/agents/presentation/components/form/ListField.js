@@ -24,7 +24,15 @@ function Row({ field, number, value, stoppedAt, onRemove, ...input }) {
   );
   return (
     <>
-      <Input {...input} ref={ref} label={label} placeholder={t(`builder.examples.${field}`)} value={value} invalid={Boolean(problem)} end={end} />
+      <Input
+        {...input}
+        ref={ref}
+        label={label}
+        placeholder={t(`builder.examples.${field}`)}
+        value={value}
+        invalid={Boolean(problem)}
+        end={end}
+      />
       <Problem problem={problem} limits={limits} />
     </>
   );
@@ -67,7 +75,10 @@ export function ListField({ field, icon, stoppedAt, isFixed, finish, children })
       ))}
       <Problem problem={count > limits.most && 'too_many'} limits={limits} />
       {items.length < limits.most && (
-        <Touch onPress={add} className="min-h-12 flex-row items-center gap-2 rounded-xl border border-dashed border-cyan/50 px-3">
+        <Touch
+          onPress={add}
+          className="min-h-12 flex-row items-center gap-2 rounded-xl border border-dashed border-cyan/50 px-3"
+        >
           <Icon name="add" tone="cyan" />
           <Text variant="small" weight="semibold" tone="cyan" className="flex-1">
             {t(`builder.lists.${field}.add`)}

@@ -18,7 +18,12 @@ export function Rework({ field, kind }) {
           label={t(`guide.rework.${kind}.label`)}
           busy={busy && isOurs}
           disabled={busy && !isOurs}
-          onPress={() => ask({ text: t(`guide.rework.${kind}.request`, { field: fieldNames([field]) }), rework: { kind, field } }, { interview: undefined })}
+          onPress={() =>
+            ask(
+              { text: t(`guide.rework.${kind}.request`, { field: fieldNames([field]) }), rework: { kind, field } },
+              { interview: undefined },
+            )
+          }
         />
       )}
       {isOurs && <ErrorNotice error={error} onRetry={retry} />}

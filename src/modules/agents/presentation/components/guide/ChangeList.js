@@ -57,12 +57,17 @@ export function ChangeList({ entry: { changes, kept = [], line }, className }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(!line && changes.length <= MOST_SHOWN_OPEN);
   const undone = useDraftPart(({ fields }) => reversalOf(changes, fields) === 'redo');
-  const note = kept.length > 0 ? t('guide.kept', { fields: fieldNames(kept) }) : changes.length === 0 && t('guide.noChange');
+  const note =
+    kept.length > 0 ? t('guide.kept', { fields: fieldNames(kept) }) : changes.length === 0 && t('guide.noChange');
   return (
     <View className={className}>
       {changes.length > 0 && (
         <View className="flex-row items-center justify-between gap-2">
-          <Touch aria-expanded={open} onPress={() => setOpen(!open)} className="min-h-11 shrink flex-row items-center gap-1.5 py-1.5">
+          <Touch
+            aria-expanded={open}
+            onPress={() => setOpen(!open)}
+            className="min-h-11 shrink flex-row items-center gap-1.5 py-1.5"
+          >
             <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={14} tone="lilac" />
             <Text variant="caption" weight="semibold" tone="lilac" className="shrink">
               {t(undone ? 'guide.undone' : 'guide.changed', { fields: fieldNames(changes.map(({ field }) => field)) })}

@@ -15,7 +15,9 @@ export function ExchangeQuote({ exchange, onRemove }) {
           {exchange.question}
         </Text>
       </View>
-      {onRemove && <IconButton icon="close" size={20} tone="soft" label={t('guide.leaveOutTrial')} onPress={onRemove} />}
+      {onRemove && (
+        <IconButton icon="close" size={20} tone="soft" label={t('guide.leaveOutTrial')} onPress={onRemove} />
+      )}
     </View>
   );
 }

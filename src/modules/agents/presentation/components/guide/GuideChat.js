@@ -32,7 +32,12 @@ export function GuideChat({ isNew, setMode }) {
       </FollowingScroll>
       <Footer hairline={false}>
         {isDescribed && (
-          <Button small={room < ROOM.full} kind={chat.step ? 'quiet' : 'main'} label={t(isNew ? 'guide.reviewNew' : 'guide.reviewEdit')} onPress={() => setMode('form')} />
+          <Button
+            small={room < ROOM.full}
+            kind={chat.step ? 'quiet' : 'main'}
+            label={t(isNew ? 'guide.reviewNew' : 'guide.reviewEdit')}
+            onPress={() => setMode('form')}
+          />
         )}
         <GuideComposer chat={chat} />
       </Footer>

@@ -15,7 +15,14 @@ export function GuideComposer({ chat: { step, last, problem, busy, type, send } 
     <>
       {exchange && <ExchangeQuote exchange={exchange} onRemove={() => draft.update(() => ({ exchange: undefined }))} />}
       <Problem problem={problem} limits={AGENT_LIMITS[step]} />
-      <Composer value={typing} onChangeText={type} onSend={send} disabled={busy} autoFocus={!last || Boolean(exchange)} placeholder={t(`guide.prompts.${prompt}`)} />
+      <Composer
+        value={typing}
+        onChangeText={type}
+        onSend={send}
+        disabled={busy}
+        autoFocus={!last || Boolean(exchange)}
+        placeholder={t(`guide.prompts.${prompt}`)}
+      />
     </>
   );
 }

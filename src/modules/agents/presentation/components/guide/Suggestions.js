@@ -55,7 +55,9 @@ function AfterInterview({ chat: { last, ask, revisit } }) {
       {INTERVIEW_STEPS.map((step) => (
         <Chip key={step} icon="create-outline" label={t(`fields.${step}`)} onPress={() => revisit(step)} />
       ))}
-      {last.unanswered && <Chip accent="violet" icon="refresh" label={t('guide.tryModel')} onPress={() => ask(last.unanswered)} />}
+      {last.unanswered && (
+        <Chip accent="violet" icon="refresh" label={t('guide.tryModel')} onPress={() => ask(last.unanswered)} />
+      )}
     </>
   );
 }
@@ -73,13 +75,21 @@ function ModelAnswers({ chat: { last, ask }, setMode }) {
 
   return (
     <>
-      {Boolean(last?.question) && <Chip accent="violet" icon="refresh" label={t('trial.askAgain')} onPress={askAgain} />}
+      {Boolean(last?.question) && (
+        <Chip accent="violet" icon="refresh" label={t('trial.askAgain')} onPress={askAgain} />
+      )}
       <Choices texts={last ? (last.suggestions ?? []) : examples} onChoose={(text) => ask({ text })} />
     </>
   );
 }
 
-const BY_LINE = { abilities: AbilityAnswers, category: CategoryAnswers, opener: OpenerAnswers, done: AfterInterview, pick: AfterInterview };
+const BY_LINE = {
+  abilities: AbilityAnswers,
+  category: CategoryAnswers,
+  opener: OpenerAnswers,
+  done: AfterInterview,
+  pick: AfterInterview,
+};
 
 /** Answers to the guide's latest question that take one tap. */
 export function Suggestions({ chat, setMode }) {

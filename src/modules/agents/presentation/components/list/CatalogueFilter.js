@@ -16,7 +16,17 @@ export function CatalogueFilter({ text, setText, category, setCategory }) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        end={text !== '' && <IconButton icon="close-circle" size={20} tone="faint" label={t('common.clear')} onPress={() => setText('')} />}
+        end={
+          text !== '' && (
+            <IconButton
+              icon="close-circle"
+              size={20}
+              tone="faint"
+              label={t('common.clear')}
+              onPress={() => setText('')}
+            />
+          )
+        }
       />
       <ChipChoice rail label={t('fields.category')} options={options} value={category} onChange={setCategory} />
     </>

@@ -23,7 +23,13 @@ function DraftRow({ draft, onResume, onDiscard }) {
         </Text>
       </View>
       <Button small kind="link" label={t('drafts.resume')} onPress={() => onResume(draft)} />
-      <IconButton icon="trash-outline" size={20} tone="soft" label={t('drafts.discard')} onPress={() => setAsking(true)} />
+      <IconButton
+        icon="trash-outline"
+        size={20}
+        tone="soft"
+        label={t('drafts.discard')}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <Confirm
           title={t('drafts.discardTitle')}
@@ -39,7 +45,9 @@ function DraftRow({ draft, onResume, onDiscard }) {
 
 function Drafts({ most }) {
   const { drafts, resume, discard } = useDrafts();
-  return drafts.slice(0, most).map((draft) => <DraftRow key={draft.id} draft={draft} onResume={resume} onDiscard={discard} />);
+  return drafts
+    .slice(0, most)
+    .map((draft) => <DraftRow key={draft.id} draft={draft} onResume={resume} onDiscard={discard} />);
 }
 
 /** The latest drafts. Under the builder it is left out, where it would re-render with every keystroke. */

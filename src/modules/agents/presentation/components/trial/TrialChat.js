@@ -17,7 +17,15 @@ function TrialHeader({ trial: { fields, turns, busy, restart } }) {
         {fields.name.trim() || t('builder.unnamed')}
       </Text>
       <Tag accent="mint" label={t('trial.notSaved')} />
-      <IconButton icon="refresh" size={20} tone="soft" className="ml-auto" label={t('trial.restart')} disabled={busy || turns.length === 0} onPress={restart} />
+      <IconButton
+        icon="refresh"
+        size={20}
+        tone="soft"
+        className="ml-auto"
+        label={t('trial.restart')}
+        disabled={busy || turns.length === 0}
+        onPress={restart}
+      />
     </View>
   );
 }
@@ -32,7 +40,9 @@ export function TrialChat({ setMode }) {
       <TrialHeader trial={trial} />
       <FollowingScroll count={turns.length}>
         {opener !== '' && <Bubble text={opener} />}
-        {opener === '' && turns.length === 0 && <EmptyState icon="flask-outline" title={t('trial.emptyTitle')} text={t('trial.emptyText')} />}
+        {opener === '' && turns.length === 0 && (
+          <EmptyState icon="flask-outline" title={t('trial.emptyTitle')} text={t('trial.emptyText')} />
+        )}
         {turns.map(({ question, answer }, index) => (
           <View key={index} className="gap-3">
             <Bubble own text={question} />
@@ -42,7 +52,13 @@ export function TrialChat({ setMode }) {
         <TrialChips trial={trial} setMode={setMode} />
       </FollowingScroll>
       <Footer hairline={false}>
-        {invalid && <Notice accent="amber" text={t('trial.needs', { field: fieldNames([invalid]) })} action={{ label: t('trial.openForm'), onPress: () => setMode('form') }} />}
+        {invalid && (
+          <Notice
+            accent="amber"
+            text={t('trial.needs', { field: fieldNames([invalid]) })}
+            action={{ label: t('trial.openForm'), onPress: () => setMode('form') }}
+          />
+        )}
         <Composer
           value={typing}
           onChangeText={type}

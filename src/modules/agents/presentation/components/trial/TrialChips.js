@@ -13,10 +13,21 @@ export function TrialChips({ trial: { fields, turns, canAsk, editedSince, ask, c
 
   return (
     <ChipRow>
-      {!last && fields.starters.map((starter) => <Chip key={starter} label={starter} disabled={!canAsk} onPress={() => ask(starter)} />)}
+      {!last &&
+        fields.starters.map((starter) => (
+          <Chip key={starter} label={starter} disabled={!canAsk} onPress={() => ask(starter)} />
+        ))}
       {last?.answer.status === 'done' && (
         <>
-          {editedSince && <Chip accent="cyan" icon="refresh" label={t('trial.askAgain')} disabled={!canAsk} onPress={() => ask(last.question, { again: true })} />}
+          {editedSince && (
+            <Chip
+              accent="cyan"
+              icon="refresh"
+              label={t('trial.askAgain')}
+              disabled={!canAsk}
+              onPress={() => ask(last.question, { again: true })}
+            />
+          )}
           <Chip accent="violet" icon="sparkles" label={t('trial.tellGuide')} onPress={tellGuide} />
         </>
       )}
