@@ -31,6 +31,7 @@ export default defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          'object-properties': { include: ['label', 'title', 'text', 'hint'] },
           'jsx-attributes': {
             include: ['label', 'aria-label', 'accessibilityLabel', 'title', 'text', 'placeholder', 'hint', 'note'],
           },
