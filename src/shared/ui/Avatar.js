@@ -58,7 +58,7 @@ export function Avatar({ name, size = 48, source, onError }) {
           source={source}
           onError={onError}
           recyclingKey={source.cacheKey}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}

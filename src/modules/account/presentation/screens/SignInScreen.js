@@ -20,7 +20,7 @@ export function SignInScreen() {
       <ScrollBody>
         <View className="items-center gap-1 py-2">
           <View className="mb-2 h-20 w-20 items-center justify-center overflow-hidden rounded-full border border-cyan/30 bg-bar">
-            <Image source={mark} alt="" style={{ width: 100, height: 100 }} />
+            <Image source={mark} accessibilityLabel="" style={{ width: 100, height: 100 }} />
           </View>
           <Text variant="display">{t('shell.name')}</Text>
           <Text variant="small" tone="soft" className="text-center">

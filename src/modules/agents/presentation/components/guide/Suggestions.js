@@ -66,16 +66,17 @@ function ModelAnswers({ chat: { last, ask }, setMode }) {
   const { t } = useTranslation();
   const askTrial = useAskTrial();
   const [role] = useDraftField('role');
+  const question = last?.question;
   const examples = t(role ? 'guide.editIdeas' : 'guide.ideas', { returnObjects: true });
 
   function askAgain() {
     setMode('trial');
-    askTrial(last.question, { again: true });
+    askTrial(question, { again: true });
   }
 
   return (
     <>
-      {Boolean(last?.question) && (
+      {Boolean(question) && (
         <Chip accent="violet" icon="refresh" label={t('trial.askAgain')} onPress={askAgain} />
       )}
       <Choices texts={last ? (last.suggestions ?? []) : examples} onChoose={(text) => ask({ text })} />
