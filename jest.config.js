@@ -9,6 +9,14 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'marked',
+  'refractor',
+  'hast',
+  'property-information',
+  '.*-separated-tokens',
+  'parse-entities',
+  'character-',
+  'decode-named-',
+  'is-(decimal|hexadecimal|alpha)',
 ];
 
 const properties = '<rootDir>/test/support/setupProperties.js';
@@ -25,7 +33,10 @@ const phone = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      {
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+      },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`, '/node_modules/@react-native/babel-preset/'],

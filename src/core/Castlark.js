@@ -1,10 +1,9 @@
 import './i18n';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { missingSettings } from '@/shared/lib/settings';
-import { colors } from '@/shared/theme';
 import { ToastHost } from '@/shared/ui';
 import { AccountScope } from './AccountScope';
 import { CrashGuard, SettingsMissing } from './Fallbacks';
@@ -14,7 +13,7 @@ import { useAppFonts } from './useAppFonts';
 export function Castlark() {
   if (!useAppFonts()) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <View className="flex-1 bg-page">
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="light" />
@@ -30,6 +29,6 @@ export function Castlark() {
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

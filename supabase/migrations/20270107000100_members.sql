@@ -26,6 +26,10 @@ end $$;
 
 create trigger add_member after insert on auth.users for each row execute function private.add_member();
 
+-- True for any key in the caller's own folder of a bucket.
+create function private.in_own_folder(key text) returns boolean
+language sql stable set search_path = '' as $$ select coalesce(starts_with(key, auth.uid() || '/'), false) $$;
+
 create table private.allowances (
   user_id uuid primary key references public.users on delete cascade,
   opened_at timestamptz not null default now(),

@@ -115,13 +115,6 @@ $$;
 insert into storage.buckets (id, name, public, file_size_limit, allowed_mime_types)
 values ('avatars', 'avatars', false, 524288, array['image/jpeg']);
 
-create function private.avatar_in_use(key text) returns boolean
-language sql stable security definer set search_path = '' as $$
-  select exists (
-    select from public.agents a join public.agent_revisions r on r.agent_id = a.id
-    where a.owner_id = auth.uid() and r.content ->> 'avatar_key' = key)
-$$;
-
 -- True for `<member id>/<uuid>`, the only keys that a member may store.
 create function private.is_own_key(key text) returns boolean
 language sql stable set search_path = '' as $$
@@ -132,17 +125,6 @@ create policy "Members add avatars" on storage.objects for insert to authenticat
   with check (bucket_id = 'avatars' and private.is_own_key(name));
 create policy "Members read their avatars" on storage.objects for select to authenticated
   using (bucket_id = 'avatars' and private.is_own_key(name));
-create policy "Members remove avatars that nothing shows" on storage.objects for delete to authenticated
-  using (bucket_id = 'avatars' and private.is_own_key(name) and not private.avatar_in_use(name));
 
--- A fresh upload is spared: the save that will point to it may still be on its way.
-create function public.unused_avatars() returns table (key text)
-language sql stable security definer set search_path = '' as $$
-  select name from storage.objects
-  where bucket_id = 'avatars' and name like auth.uid() || '/%'
-    and created_at < now() - interval '1 minute' and not private.avatar_in_use(name)
-  limit 100
-$$;
-
-revoke all on function public.reset_agent_link, public.unused_avatars from public, anon;
-grant execute on function public.reset_agent_link, public.unused_avatars to authenticated;
+revoke all on function public.reset_agent_link from public, anon;
+grant execute on function public.reset_agent_link to authenticated;

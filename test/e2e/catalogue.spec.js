@@ -73,6 +73,7 @@ test('a link opens for a guest, and stays dead once the agent has been private',
   await button(page, 'Start chat').click();
   await send(page, 'From Prague');
   await expect(text(page, 'and start again.')).toBeVisible();
+  await page.reload({ waitUntil: 'networkidle' });
 
   await changeAgent(member, agent, { visibility: 'private' });
   await changeAgent(member, agent, { visibility: 'shared' });
@@ -114,6 +115,7 @@ test('an agent’s abilities show their work and their results in the thread', a
     'ai',
     toolCall('web_search', { query: 'fares' }),
     toolCall('draw', { prompt: 'A train', ratio: '16:9' }),
+    { object: { refused: false } },
     toolCall('show_chart', {
       kind: 'bar',
       title: 'Fares in euros',

@@ -7,8 +7,8 @@ import { standIn } from './standIn.js';
 
 export { expect };
 
-// The browser itself logs each refused or failed request, which tests cause on purpose.
-const NETWORK_LOG = /^Failed to load resource/;
+// The browser and supabase-js log each refused or failed request, which tests cause on purpose.
+const NETWORK_LOG = /^(Failed to load resource|TypeError: Failed to fetch)/;
 
 export const test = base.extend({
   /** `device(member?)` gives a page on a new phone, signed in or as a guest. Any console error fails the test. */

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout as pause } from 'node:timers/promises';
 import { connect } from '../../dev/lib/supabase.js';
 import { stageTestProject, testSupabase } from '../../dev/lib/testBackend.js';
 import { DEV_LOGIN } from '../../dev/logins.js';
@@ -43,3 +44,18 @@ export async function mailedCode(email) {
   const mails = readFileSync(stack.mailbox, 'utf8').split(email).slice(1);
   return mails.map((mail) => /code[^\d\n]*(\d{6})\b/i.exec(mail)?.[1]).findLast(Boolean);
 }
+
+/** Resolves to the first truthy value that `look()` gives. */
+export async function eventually(look, withinMs = 45_000) {
+  for (const deadline = Date.now() + withinMs; Date.now() < deadline; await pause(50)) {
+    const found = await look();
+    if (found) return found;
+  }
+  throw new Error(`Still waiting after ${withinMs} ms for ${look}`);
+}
+
+/** A row once its long job has ended, in `ready` or `failed`. */
+export const afterJob = (table, id) =>
+  eventually(
+    async () => (await dataOf(service.from(table).select().eq('id', id).in('status', ['ready', 'failed'])))[0],
+  );

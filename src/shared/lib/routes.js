@@ -1,7 +1,9 @@
 export const ROUTES = {
   home: 'Home',
   chats: 'Chats',
+  create: 'Create',
   agents: 'Agents',
+  library: 'Library',
   me: 'Me',
 
   signIn: 'SignIn',
@@ -11,4 +13,18 @@ export const ROUTES = {
   newAgent: 'NewAgent',
   editAgent: 'EditAgent',
   agentHistory: 'AgentHistory',
+  newFile: 'NewFile',
+  file: 'File',
+  documentSearch: 'DocumentSearch',
+  newWriting: 'NewWriting',
+  writingForm: 'WritingForm',
+  writing: 'Writing',
+  newDrawing: 'NewDrawing',
+  drawing: 'Drawing',
+  newDeck: 'NewDeck',
+  deck: 'Deck',
+  musicStudio: 'MusicStudio',
+  song: 'Song',
+  sharedSong: 'SharedSong',
+  purchases: 'Purchases',
 };

@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { SIGNED_URL_SECONDS } from '#rules/storage';
+import { callFunction } from './functions';
 import { dataOf, ignoreDuplicate, supabase } from './supabase';
 
 export async function signedUrl(bucket, key) {
@@ -14,3 +15,6 @@ export async function uploadPicture(bucket, key, dataUri) {
   const { buffer } = toByteArray(dataUri.slice(dataUri.indexOf(',') + 1));
   await dataOf(supabase.storage.from(bucket).upload(key, buffer, { contentType: 'image/jpeg' })).catch(ignoreDuplicate);
 }
+
+/** Removes the member's stored files that nothing shows any more. What a failed call leaves, the next one takes. */
+export const tidyStorage = () => callFunction('tidy').catch(() => {});

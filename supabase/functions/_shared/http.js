@@ -41,14 +41,15 @@ async function parseBody(request, schema, maxBytes) {
 
 /**
  * Serves one function. `handle({member, body})` returns a value to send as JSON, or a Response.
- * A thrown Failure becomes `{code}` with its HTTP status.
+ * A thrown Failure becomes `{code}` with its HTTP status. Only members get in, unless it is open to `guests` too,
+ * or to `anyone` without asking who they are.
  */
-export function serve({ schema, guests = false, maxBytes = DEFAULT_MAX_BYTES }, handle) {
+export function serve({ schema, guests = false, anyone = false, maxBytes = DEFAULT_MAX_BYTES }, handle) {
   Deno.serve(async (request) => {
     if (request.method === 'OPTIONS') return new Response(null, { status: 204, headers: CORS });
     try {
-      const member = await memberOf(request);
-      if (!member && !guests) throw new Failure('unauthenticated');
+      const member = anyone ? null : await memberOf(request);
+      if (!member && !guests && !anyone) throw new Failure('unauthenticated');
       const body = schema && (await parseBody(request, schema, maxBytes));
       const result = await handle({ member, body });
       return result instanceof Response ? result : Response.json(result ?? {}, { headers: CORS });

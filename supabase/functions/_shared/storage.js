@@ -2,11 +2,18 @@ import { backend, dataOf } from './backend.js';
 import { objectKey, SIGNED_URL_SECONDS } from './rules/storage.js';
 import { setting } from './settings.js';
 
-/** Stores bytes in a member's folder of a bucket, and returns the new object's `{id, key}`. */
-export async function storeObject(bucket, member, { bytes, type }) {
+/** Stores bytes under a key, in place of any that are there. */
+export const putObject = (bucket, key, { bytes, type }) =>
+  dataOf(backend.storage.from(bucket).upload(key, bytes, { contentType: type, upsert: true }));
+
+export const readObject = async (bucket, key) =>
+  new Uint8Array(await (await dataOf(backend.storage.from(bucket).download(key))).arrayBuffer());
+
+/** Stores bytes under a new id in a member's folder, and returns that `{id, key}`. */
+export async function storeObject(bucket, member, content) {
   const id = crypto.randomUUID();
   const key = objectKey(member, id);
-  await dataOf(backend.storage.from(bucket).upload(key, new Blob([bytes], { type })));
+  await putObject(bucket, key, content);
   return { id, key };
 }
 
@@ -17,4 +24,13 @@ export async function storeObject(bucket, member, { bytes, type }) {
 export async function signedPath(bucket, key) {
   const { signedUrl } = await dataOf(backend.storage.from(bucket).createSignedUrl(key, SIGNED_URL_SECONDS));
   return signedUrl.replace(setting('SUPABASE_URL'), '');
+}
+
+/** Removes one batch of a member's objects that no row needs, and returns how many that was. */
+export async function removeUnusedObjects(member) {
+  const unused = await dataOf(backend.rpc('unused_objects', { member }));
+  for (const [bucket, objects] of Map.groupBy(unused, (object) => object.bucket)) {
+    await dataOf(backend.storage.from(bucket).remove(objects.map(({ key }) => key)));
+  }
+  return unused.length;
 }

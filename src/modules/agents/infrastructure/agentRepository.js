@@ -76,9 +76,3 @@ export function ownAgents(member) {
     storeAvatar: ({ id, uri }) => uploadPicture('avatars', objectKey(member, id), uri),
   };
 }
-
-/** Removes the avatars that no agent or revision shows any more. What a failure leaves is taken the next time. */
-export async function sweepAvatars() {
-  const { data } = await supabase.rpc('unused_avatars');
-  if (data?.length) await supabase.storage.from('avatars').remove(data.map(({ key }) => key));
-}

@@ -1,4 +1,7 @@
 export const SIGNED_URL_SECONDS = 600;
 
-/** Every stored object lives in its member's folder, which is what storage policies and account deletion go by. */
-export const objectKey = (member, id) => `${member}/${id}`;
+/**
+ * `<member>/<id>`, or for one of an item's files `<member>/<item id>/<name>`. Policies go by the member's folder,
+ * and an object is removed once no row has the id after it.
+ */
+export const objectKey = (...names) => names.join('/');

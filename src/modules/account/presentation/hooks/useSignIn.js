@@ -18,7 +18,7 @@ export function useSignIn() {
   const entering = useAction(ENTER[way], ({ needsCode }, { email }) => needsCode && setCodeSentTo(email));
 
   useEffect(() => {
-    if (member) navigation.goBack();
+    if (member && navigation.canGoBack()) navigation.goBack();
   }, [member, navigation]);
 
   return {

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMember } from '@/shared/hooks/useMember';
 import { KEPT_OFFLINE, queryClient, refresh } from '@/shared/lib/queryClient';
-import { ownAgents, sweepAvatars } from '../../infrastructure/agentRepository';
+import { tidyStorage } from '@/shared/lib/storage';
+import { ownAgents } from '../../infrastructure/agentRepository';
 
 export const ownAgentKey = (id) => ['agents', 'own', id];
 
@@ -24,6 +25,6 @@ export function useOwnAgent(id) {
 export function agentChanged(id, agent) {
   queryClient.setQueryData(ownAgentKey(id), agent);
   refresh('agents', 'threads');
-  sweepAvatars();
+  tidyStorage();
   return agent;
 }

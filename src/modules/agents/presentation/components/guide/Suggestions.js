@@ -76,9 +76,7 @@ function ModelAnswers({ chat: { last, ask }, setMode }) {
 
   return (
     <>
-      {Boolean(question) && (
-        <Chip accent="violet" icon="refresh" label={t('trial.askAgain')} onPress={askAgain} />
-      )}
+      {Boolean(question) && <Chip accent="violet" icon="refresh" label={t('trial.askAgain')} onPress={askAgain} />}
       <Choices texts={last ? (last.suggestions ?? []) : examples} onChoose={(text) => ask({ text })} />
     </>
   );

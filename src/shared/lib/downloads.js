@@ -1,0 +1,48 @@
+// A download is `{workId, slot, title, extension, type, locate}`: one file of something in the Library.
+// `slot` names its content for good, so content that changes needs a new one. `locate()` resolves to its URL.
+import { Failure } from '#rules/failure';
+import { dropFiles, exportFile, keepFile, keptUri, shareFile } from './deviceFiles';
+import { deviceStore } from './deviceStore';
+import { fileName } from './fileName';
+
+/** Whatever is stored for one item under this prefix is removed with it. */
+export const workPrefix = (workId) => `work:${workId}:`;
+export const downloadPrefix = (workId) => `${workPrefix(workId)}download:`;
+
+const failingAs = (code) => (error) => {
+  throw error instanceof Failure ? error : new Failure(code, error);
+};
+
+/** One account's downloads. Each is fetched once, and works offline from then on. */
+export function downloadsOf(account) {
+  const store = deviceStore(account);
+  const entryOf = ({ workId, slot }) => downloadPrefix(workId) + slot;
+
+  async function keep(download) {
+    const { workId, slot, title, extension, type, locate } = download;
+    const kept = store.read(entryOf(download));
+    if (kept && (await keptUri(kept.place))) return kept.place;
+    const place = [account, workId, slot, fileName(title, extension)];
+    await keepFile(place, await locate(), type).catch(failingAs('download_failed'));
+    await store.write(entryOf(download), { slot, type, place });
+    return place;
+  }
+
+  return {
+    save: (download) =>
+      keep(download)
+        .then((place) => exportFile(place, download.type))
+        .catch(failingAs('save_failed')),
+    share: (download) =>
+      keep(download)
+        .then((place) => shareFile(place, download.type))
+        .catch(failingAs('save_failed')),
+
+    /** Removes one of an item's downloads, or without `slot` all that the device holds of the item. */
+    async forget(workId, slot) {
+      await dropFiles([account, workId, slot].filter(Boolean));
+      for (const name of slot ? [entryOf({ workId, slot })] : store.names(workPrefix(workId)))
+        await store.write(name, undefined);
+    },
+  };
+}
