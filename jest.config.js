@@ -47,7 +47,16 @@ const server = (displayName, testMatch, ...setup) => ({
   displayName,
   testMatch,
   setupFilesAfterEnv: [properties, ...setup],
-  transform: { '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
+  transformIgnorePatterns: ['/node_modules/(?!postgres|jose)'],
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: ['@babel/plugin-transform-modules-commonjs', '@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
 });
 
 export default {

@@ -98,11 +98,11 @@ describe('Read links', () => {
 test('Draw stores a picture that only the member can read', async () => {
   await standIn.script('ai', toolCall('draw', { prompt: 'a lark | no sky' }));
   const { answer } = await ask(['draw']);
-  const download = ({ client }) => client.storage.from('pictures').download(`${ann.id}/${answer.image_ids[0]}`);
+  const sign = ({ client }) => client.storage.from('pictures').createSignedUrl(`${ann.id}/${answer.image_ids[0]}`, 60);
 
   expect((await standIn.requests('image'))[0].json.prompt).not.toContain('|');
-  expect((await dataOf(download(ann))).type).toBe('image/png');
-  expect((await download(await newMember())).error).toBeTruthy();
+  expect(await (await fetch((await dataOf(sign(ann))).signedUrl)).text()).toMatch(/^.PNG/);
+  expect((await sign(await newMember())).error).toBeTruthy();
 });
 
 test('Draw makes nothing when the verdict is no', async () => {
