@@ -1,0 +1,13 @@
+import { call } from './functions.js';
+import { newId } from './stack.js';
+
+export const drawingBody = (order) => ({
+  drawingId: newId(),
+  order: { prompt: 'A lighthouse at dawn', ratio: '1:1', count: 1, ...order },
+});
+
+/** Starts a new drawing. Resolves to its `id` and to what the function answered. */
+export async function draw(member, order) {
+  const body = drawingBody(order);
+  return { id: body.drawingId, ...(await call(member.client, 'drawing', body)) };
+}
