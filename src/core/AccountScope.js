@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { MemberContext } from '@/shared/hooks/useMember';
 import { watchConnectivity } from '@/shared/lib/connectivity';
 import { openDeviceStore } from '@/shared/lib/deviceStore';
+import { reviveJobs } from '@/shared/lib/jobs';
 import { queryClient } from '@/shared/lib/queryClient';
 import { watchMember } from '@/shared/lib/session';
 import { openOfflineCache } from './offlineCache';
@@ -12,6 +13,8 @@ export function AccountScope({ children }) {
   const [member, setMember] = useState();
 
   useEffect(() => watchConnectivity(), []);
+  // Anyone's visit finishes a job whose owner may never come back, such as the deletion of an account.
+  useEffect(() => reviveJobs(), []);
   useEffect(
     () =>
       watchMember(async (next) => {

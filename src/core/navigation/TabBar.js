@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from '@/shared/lib/keyboard';
 import { ROUTES } from '@/shared/lib/routes';
 import { capsuleGlow, colors } from '@/shared/theme';
 import { Icon, Text, Touch } from '@/shared/ui';

@@ -4,6 +4,8 @@ import { AgentsScreen } from './presentation/screens/AgentsScreen';
 import { BuilderScreen } from './presentation/screens/BuilderScreen';
 import { HistoryScreen } from './presentation/screens/HistoryScreen';
 
+export { CreateAgentCard } from './presentation/components/list/CreateAgentCard';
+
 export const agentsTab = {
   name: ROUTES.agents,
   path: 'agents',

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, useKeyboardState } from '../lib/keyboard';
 import { useBottomRoom, useInTabs } from '../hooks/useBottomRoom';
 import { useOnline } from '../hooks/useOnline';
 import { IconButton } from './Button';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { countChars } from '#rules/text';
+import { boundedText, countChars } from '#rules/text';
 
+export const NAME_LIMITS = { min: 1, max: 64 };
 export const PASSWORD_LIMITS = { min: 8 };
 // Supabase hashes with bcrypt, which takes no more than this.
 const PASSWORD_MOST_BYTES = 72;
@@ -26,3 +27,7 @@ export const codeForm = z.object({
     .transform((value) => value.normalize('NFKC').replace(/[\s-]/g, ''))
     .pipe(z.string().regex(/^\d{6,10}$/, 'code')),
 });
+
+export const nameForm = z.object({ displayName: z.string().trim().pipe(boundedText(NAME_LIMITS)) });
+
+export const passwordForm = z.object({ password: newPassword });

@@ -9,6 +9,7 @@ const CODES = {
   email_exists: 'email_taken',
   email_address_invalid: 'bad_email',
   weak_password: 'weak_password',
+  same_password: 'same_password',
   signup_disabled: 'signup_closed',
   429: 'too_many_attempts',
 };
@@ -44,5 +45,7 @@ export async function createAccount({ email, password }) {
 }
 
 export const verifyCode = ({ email, code }) => authData(supabase.auth.verifyOtp({ email, token: code, type: 'email' }));
+
+export const setPassword = (password) => authData(supabase.auth.updateUser({ password }));
 
 export const signOut = () => authData(supabase.auth.signOut({ scope: 'local' }));

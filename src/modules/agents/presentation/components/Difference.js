@@ -25,14 +25,22 @@ function ItemDifference({ field, before, after }) {
     ));
 }
 
+function Words({ run, spaced }) {
+  const [, gap, words] = /^(\s*)([^]*)$/.exec(abridged(run));
+  return (
+    <>
+      {gap || (spaced && ' ')}
+      <Span {...LOOKS[run.kind]}>{words}</Span>
+    </>
+  );
+}
+
 function WordDifference({ field, before, after }) {
+  const runs = wordDifference(valueText(field, before), valueText(field, after));
   return (
     <Text variant="small">
-      {wordDifference(valueText(field, before), valueText(field, after)).map((run, index, runs) => (
-        <Span key={index}>
-          {runs[index - 1]?.kind === 'removed' && index === 1 && ' '}
-          <Span {...LOOKS[run.kind]}>{abridged(run)}</Span>
-        </Span>
+      {runs.map((run, index) => (
+        <Words key={index} run={run} spaced={run.kind === 'added' && runs[index - 1]?.kind === 'removed'} />
       ))}
     </Text>
   );

@@ -26,7 +26,7 @@ export function BuilderScreen({ route }) {
     <Screen title={t(isNew ? 'builder.newTitle' : 'builder.editTitle')} accent="violet" actions={status}>
       {isReady ? (
         <DraftContext value={draft}>
-          <View className="gap-2 px-4 pt-3">
+          <View className="gap-2 px-4 pb-2 pt-3">
             <Segmented label={t('builder.mode')} options={modes} value={mode} onChange={setMode} />
             {keeping === 'unsaved' && (
               <Notice role="alert" accent="amber" icon="warning-outline" text={t('builder.draftUnsaved')} />

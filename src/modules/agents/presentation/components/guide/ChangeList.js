@@ -53,9 +53,9 @@ function Change({ change, alone }) {
 }
 
 /** What one of the guide's replies really changed, with Undo for all of it and for each field. */
-export function ChangeList({ entry: { changes, kept = [], line }, className }) {
+export function ChangeList({ entry: { changes, kept = [] }, className }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(!line && changes.length <= MOST_SHOWN_OPEN);
+  const [open, setOpen] = useState(changes.length <= MOST_SHOWN_OPEN);
   const undone = useDraftPart(({ fields }) => reversalOf(changes, fields) === 'redo');
   const note =
     kept.length > 0 ? t('guide.kept', { fields: fieldNames(kept) }) : changes.length === 0 && t('guide.noChange');

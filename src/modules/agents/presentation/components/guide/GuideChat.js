@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from '@/shared/lib/keyboard';
 import { Bubble, Button, ErrorNotice, Footer, Working } from '@/shared/ui';
 import { useDraftPart } from '../../hooks/useDraft';
 import { useGuideChat } from '../../hooks/useGuideChat';
@@ -11,7 +11,7 @@ import { Suggestions } from './Suggestions';
 import { TalkEntry } from './TalkEntry';
 
 // The free height, in points, below which the preview card shrinks, and below which it gives way to the conversation.
-const ROOM = { full: 620, any: 440 };
+const ROOM = { full: 720, any: 480 };
 
 export function GuideChat({ isNew, setMode }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function GuideChat({ isNew, setMode }) {
         <ErrorNotice error={chat.error} onRetry={chat.retry} />
       </FollowingScroll>
       <Footer hairline={false}>
-        {isDescribed && (
+        {isDescribed && (!chat.step || room >= ROOM.full) && (
           <Button
             small={room < ROOM.full}
             kind={chat.step ? 'quiet' : 'main'}

@@ -14,7 +14,7 @@ export function PreviewCard({ compact }) {
   const preview = useGuidePreview();
   const { name, tagline, category, abilities, role } = { ...useDraftPart((draft) => draft.fields), ...preview };
   return (
-    <View role="group" aria-label={t('guide.preview')} className="px-4 pt-3">
+    <View role="group" aria-label={t('guide.preview')} className="px-4 py-1">
       <LitCard working={Boolean(preview)} className={compact ? 'px-3 py-2' : 'gap-2.5 p-3'}>
         <View className="flex-row items-center gap-3">
           <DraftAvatar name={name} size={compact ? 32 : 44} />

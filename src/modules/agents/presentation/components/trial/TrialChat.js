@@ -11,7 +11,7 @@ import { TrialChips } from './TrialChips';
 function TrialHeader({ trial: { fields, turns, busy, restart } }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
+    <View className="flex-row items-center gap-2 pl-4 pr-2">
       <DraftAvatar size={32} />
       <Text variant="small" weight="bold" numberOfLines={1} className="shrink">
         {fields.name.trim() || t('builder.unnamed')}
