@@ -13,12 +13,15 @@ const failingAs = (code) => (error) => {
   throw error instanceof Failure ? error : new Failure(code, error);
 };
 
+// Two fetches into one file would each cut the other short, so the second waits for the first.
+const arriving = new Map();
+
 /** One account's downloads. Each is fetched once, and works offline from then on. */
 export function downloadsOf(account) {
   const store = deviceStore(account);
   const entryOf = ({ workId, slot }) => downloadPrefix(workId) + slot;
 
-  async function keep(download) {
+  async function fetchOnce(download) {
     const { workId, slot, title, extension, type, locate } = download;
     const kept = store.read(entryOf(download));
     if (kept && (await keptUri(kept.place))) return kept.place;
@@ -28,7 +31,16 @@ export function downloadsOf(account) {
     return place;
   }
 
+  function keep(download) {
+    const key = store.keyOf(entryOf(download));
+    const place = arriving.get(key) ?? fetchOnce(download).finally(() => arriving.delete(key));
+    arriving.set(key, place);
+    return place;
+  }
+
   return {
+    /** A local URI that a player can open. */
+    open: (download) => keep(download).then(keptUri),
     save: (download) =>
       keep(download)
         .then((place) => exportFile(place, download.type))
