@@ -1,0 +1,1 @@
+export default () => ({ notes: 'Sample notes from the development stand-in.' });

@@ -1,0 +1,37 @@
+import { Failure } from './failure.js';
+import { webAddress } from './links.js';
+import { boundedText, storable } from './text.js';
+
+const MB = 1024 * 1024;
+
+export const FILES_BUCKET = 'files';
+export const PART_BYTES = 6 * MB;
+export const PART_TYPE = 'application/octet-stream';
+
+export const MOST_DOCUMENT_BYTES = 25 * MB;
+export const MOST_MEDIA_BYTES = 500 * MB;
+export const MOST_MEDIA_SECONDS = 3 * 3600;
+export const MOST_DOCUMENT_CHARS = 1_000_000;
+export const MOST_NAME_CHARS = 255;
+
+export const LINK_LIMITS = { min: 1, max: 4000 };
+export const QUERY_LIMITS = { min: 1, max: 200 };
+
+export const linkAddress = boundedText(LINK_LIMITS).refine(webAddress, { error: 'link' });
+export const documentQuery = boundedText(QUERY_LIMITS);
+
+export const isRecording = ({ kind }) => kind === 'audio' || kind === 'video';
+
+/** Extracted text as it is counted and kept. */
+export const cleanText = (text) => storable(text).replace(/\r\n?/g, '\n');
+
+export function checkLength(chars) {
+  if (chars > MOST_DOCUMENT_CHARS) throw new Failure('document_too_long');
+}
+
+/** A time in a recording, as 4:05 or 1:04:05. */
+export const clockTime = (ms) =>
+  new Date(ms)
+    .toISOString()
+    .slice(11, 19)
+    .replace(/^(00:)?0?/, '');

@@ -1,0 +1,39 @@
+import { FILES_BUCKET, PART_BYTES, PART_TYPE } from '../../supabase/functions/_shared/rules/files.js';
+import { call } from './functions.js';
+import { afterJob, dataOf, newId } from './stack.js';
+
+const KINDS = { mp3: 'audio', wav: 'audio', m4a: 'audio', mp4: 'video', mov: 'video' };
+
+/** A member's file row, with nothing uploaded yet. */
+export const addFileRow = (member, fields) =>
+  dataOf(
+    member.client
+      .from('file_assets')
+      .insert({ id: newId(), kind: 'document', format: 'txt', name: 'notes.txt', size: 1, ...fields })
+      .select()
+      .single(),
+  );
+
+export const uploadPart = (member, key, bytes) =>
+  dataOf(member.client.storage.from(FILES_BUCKET).upload(key, bytes, { contentType: PART_TYPE }));
+
+/** Uploads a string or bytes in parts, as the app does, and returns the file's row. */
+export async function uploadFile(member, content, name = 'notes.txt') {
+  const bytes = Buffer.isBuffer(content) ? content : Buffer.from(content);
+  const format = name.split('.').pop();
+  const file = await addFileRow(member, { kind: KINDS[format] ?? 'document', format, name, size: bytes.length });
+  for (let part = 0; part < file.parts; part += 1) {
+    await uploadPart(member, `${file.storage_key}/${part}`, bytes.subarray(part * PART_BYTES, (part + 1) * PART_BYTES));
+  }
+  return file;
+}
+
+/** Starts or retries a file's analysis, and returns its row once that is ready or has failed. */
+export async function analyse(member, file) {
+  const { code } = await call(member.client, 'analysis', { fileId: file.id });
+  if (code) throw new Error(code);
+  return afterJob('file_assets', file.id);
+}
+
+/** Gives a member an analysed file, and returns its row. The model is asked, so script its next replies afterwards. */
+export const addFile = async (member, content, name) => analyse(member, await uploadFile(member, content, name));
