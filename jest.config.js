@@ -3,6 +3,7 @@ const ESM_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@exodus',
   '@react-navigation',
   'standard-navigation',
   'nativewind',

@@ -9,6 +9,13 @@ config.cacheVersion = Object.entries(process.env)
   .sort()
   .join();
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/](backend|web|results)[\\/]/].flat();
+// jschardet's default build needs Node's zlib, so phones take its browser build too.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
+    name,
+    platform,
+  );
 
 module.exports = withNativeWind(config, {
   input: './src/global.css',

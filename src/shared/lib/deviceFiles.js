@@ -31,6 +31,13 @@ export async function keepFile(place, url) {
   await File.downloadFileAsync(url, file, { idempotent: true });
 }
 
+/** Keeps a file whose bytes each of `pieces` fetches in turn, with only one piece in memory at a time. */
+export async function keepPieces(place, pieces) {
+  const file = fileAt(place);
+  file.create({ intermediates: true, overwrite: true });
+  for (const fetchPiece of pieces) file.write(await fetchPiece(), { append: true });
+}
+
 /** A URI that a player can open, or undefined if the file is not there. */
 export const keptUri = async (place) => (fileAt(place).exists ? fileAt(place).uri : undefined);
 

@@ -22,6 +22,12 @@ export async function keepFile(place, url, type) {
   await set(place, new File([await response.blob()], place.at(-1), { type }), shelf);
 }
 
+export async function keepPieces(place, pieces, type) {
+  const blobs = [];
+  for (const fetchPiece of pieces) blobs.push(new Blob([await fetchPiece()]));
+  await set(place, new File(blobs, place.at(-1), { type }), shelf);
+}
+
 export async function keptUri(place) {
   const file = await get(place, shelf);
   return file && URL.createObjectURL(file);

@@ -1,7 +1,8 @@
 // A download is `{workId, slot, title, extension, type, locate}`: one file of something in the Library.
 // `slot` names its content for good, so content that changes needs a new one. `locate()` resolves to its URL.
+// One that is stored in parts has `pieces` instead: a function for each part, which resolves to its bytes.
 import { Failure } from '#rules/failure';
-import { dropFiles, exportFile, keepFile, keptUri, shareFile } from './deviceFiles';
+import { dropFiles, exportFile, keepFile, keepPieces, keptUri, shareFile } from './deviceFiles';
 import { deviceStore } from './deviceStore';
 import { fileName } from './fileName';
 
@@ -22,11 +23,12 @@ export function downloadsOf(account) {
   const entryOf = ({ workId, slot }) => downloadPrefix(workId) + slot;
 
   async function fetchOnce(download) {
-    const { workId, slot, title, extension, type, locate } = download;
+    const { workId, slot, title, extension, type, locate, pieces } = download;
     const kept = store.read(entryOf(download));
     if (kept && (await keptUri(kept.place))) return kept.place;
     const place = [account, workId, slot, fileName(title, extension)];
-    await keepFile(place, await locate(), type).catch(failingAs('download_failed'));
+    const keeping = pieces ? keepPieces(place, pieces, type) : keepFile(place, await locate(), type);
+    await keeping.catch(failingAs('download_failed'));
     await store.write(entryOf(download), { slot, type, place });
     return place;
   }
