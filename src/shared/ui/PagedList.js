@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 import { useBottomRoom } from '../hooks/useBottomRoom';
 import { colors } from '../theme';
 import { ErrorNotice } from './Notice';
@@ -37,8 +36,9 @@ export function PagedList({ query, renderRow, header, empty }) {
     refetch().finally(() => setPulled(false));
   }
 
+  // Not FlashList, which throws if a row is measured just as a search shortens the list.
   return (
-    <FlashList
+    <FlatList
       data={rowsOf(data)}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => renderRow(item)}
@@ -59,7 +59,8 @@ export function PagedList({ query, renderRow, header, empty }) {
       }
       onEndReached={() => hasNextPage && !error && fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
+      removeClippedSubviews={false}
       refreshControl={<RefreshControl refreshing={pulled && isFetching} onRefresh={pull} tintColor={colors.cyan} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: 16, paddingBottom: useBottomRoom() }}
