@@ -1,9 +1,9 @@
 -- Purchases of a song's stems, and the job that makes the stems of each verified one.
 
--- A row begins as an order. Its id is made here and travels with the payment, which ties a transaction to one song
+-- A row begins as an order. Its id is made by the server and travels with the payment, which ties a transaction to one song
 -- and one member for good: no later row can have that id, even after this one is deleted.
 create table public.stem_purchases (
-  id uuid primary key default gen_random_uuid(),
+  id uuid primary key,
   song_id uuid references public.songs on delete set null,
   user_id uuid not null references public.users on delete cascade,
   product_id text not null,

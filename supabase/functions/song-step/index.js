@@ -1,0 +1,4 @@
+import { serveJob } from '../_shared/jobs.js';
+import { songStep } from './step.js';
+
+serveJob('song-step', songStep);

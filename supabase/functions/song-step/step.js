@@ -1,0 +1,44 @@
+import { backend, dataOf } from '../_shared/backend.js';
+import { trimMp3 } from '../_shared/mp3.js';
+import { composeSong, followTask } from '../_shared/providers/music.js';
+import { SONG_FORMATS } from '../_shared/rules/song.js';
+import { objectKey } from '../_shared/rules/storage.js';
+import { putObject, readObject } from '../_shared/storage.js';
+import { songRequest } from './request.js';
+import { videoOf } from './video.js';
+import { waveOf } from './wave.js';
+
+const PROGRESS = { mp3: 0.85, wav: 0.95 };
+
+async function keep(song, extension, bytes, more) {
+  const { type, column } = SONG_FORMATS[extension];
+  const key = objectKey(song.user_id, song.id, `song.${extension}`);
+  await putObject('songs', key, { bytes, type });
+  const fields = { [column]: key, ...more };
+  await dataOf(backend.from('songs').update(fields).eq('id', song.id));
+}
+
+async function makeMp3(song, job) {
+  const { audio, progress, ...waiting } = await followTask(job, () => composeSong(songRequest(song), job.signal));
+  if (!audio) return { ...waiting, progress: progress * PROGRESS.mp3, stage: 'composing' };
+  const { bytes, seconds } = await trimMp3(audio, song.title);
+  await keep(song, 'mp3', bytes, { duration_sec: Math.round(seconds) });
+  return { progress: PROGRESS.mp3, stage: 'converting' };
+}
+
+async function makeWav(song) {
+  await keep(song, 'wav', ReadableStream.from(waveOf(await readObject('songs', song.audio_key))));
+  return { progress: PROGRESS.wav };
+}
+
+async function makeMp4(song) {
+  await keep(song, 'mp4', await videoOf(await readObject('songs', song.audio_key)));
+  return { done: true };
+}
+
+/** Works on the first file that a song lacks, so that a Retry keeps those that it has. */
+export async function songStep(job) {
+  const song = await dataOf(backend.from('songs').select().eq('id', job.id).single());
+  if (!song.audio_key) return makeMp3(song, job);
+  return song.wave_key ? makeMp4(song) : makeWav(song);
+}
