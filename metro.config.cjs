@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
@@ -16,6 +17,13 @@ config.resolver.resolveRequest = (context, name, platform) =>
     name,
     platform,
   );
+
+// APP_ENTRY names a file to bundle in place of index.js.
+config.resolver.resolveRequest = (context, name, platform) => {
+  const found = context.resolveRequest(context, name, platform);
+  const isEntry = found.filePath === path.join(__dirname, 'index.js');
+  return isEntry ? { ...found, filePath: path.join(__dirname, process.env.APP_ENTRY || 'index.js') } : found;
+};
 
 module.exports = withNativeWind(config, {
   input: './src/global.css',

@@ -1,4 +1,4 @@
-import { expo } from '../lib/expo.js';
+import { DEV_ENTRY, expo } from '../lib/expo.js';
 import { openToLan } from '../lib/lan.js';
 import { appSettings, developerSettings, functionSecrets } from '../lib/settings.js';
 import { connect, localSupabase, readConfig, writeEntryShims } from '../lib/supabase.js';
@@ -27,10 +27,11 @@ async function startWithLocalBackend(args, own) {
       Model:
         own.AI_BASE_URL || 'the stand-in from dev/, whose output is labelled as a sample (set AI_BASE_URL in .env)',
       'Dev login': `${DEV_LOGIN.email} / ${DEV_LOGIN.password} (dev/logins.js)`,
+      Purchases: 'a sample store from dev/, which charges nothing',
       'Mailed codes': backend.mailbox,
       Phone: forPhone ? 'scan the code below' : 'run "npm start -- --lan" to open the backend to your network',
     });
-    await expo(['start', ...args], appSettings({ ...backend, url }));
+    await expo(['start', ...args], { ...appSettings({ ...backend, url }), ...DEV_ENTRY });
   } finally {
     await supabase.stop();
   }
@@ -43,5 +44,5 @@ export default async function start(args) {
     Backend: `${own.EXPO_PUBLIC_SUPABASE_URL}, from your settings`,
     Model: "as set in that project's secrets",
   });
-  await expo(['start', ...args]);
+  await expo(['start', ...args], DEV_ENTRY);
 }

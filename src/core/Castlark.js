@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BillingContext } from '@/shared/hooks/useBilling';
 import { missingSettings } from '@/shared/lib/settings';
 import { ToastHost } from '@/shared/ui';
 import { AccountScope } from './AccountScope';
@@ -10,7 +11,7 @@ import { CrashGuard, SettingsMissing } from './Fallbacks';
 import { Navigation } from './navigation/Navigation';
 import { useAppFonts } from './useAppFonts';
 
-export function Castlark() {
+export function Castlark({ billing }) {
   if (!useAppFonts()) return null;
   return (
     <View className="flex-1 bg-page">
@@ -22,7 +23,9 @@ export function Castlark() {
               <SettingsMissing names={missingSettings} />
             ) : (
               <AccountScope>
-                <Navigation />
+                <BillingContext value={billing}>
+                  <Navigation />
+                </BillingContext>
               </AccountScope>
             )}
           </CrashGuard>

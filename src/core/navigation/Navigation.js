@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MusicWatch } from '@/modules/music';
 import { useMember } from '@/shared/hooks/useMember';
 import { ROUTES } from '@/shared/lib/routes';
 import { colors } from '@/shared/theme';
@@ -84,6 +85,7 @@ export function Navigation() {
           />
         ))}
       </Stack.Navigator>
+      <MusicWatch />
     </NavigationContainer>
   );
 }
