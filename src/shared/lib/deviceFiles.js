@@ -2,27 +2,32 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { unusedName } from './fileName';
+import { newId } from './ids';
 
 const fileAt = (place) => new File(Paths.document, 'downloads', ...place);
 
 /** A file that the person picks, as `{name, size, uri, read(start?, end?)}`, or null. Only what is read is loaded. */
 export async function pickFile() {
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  // Android's picker would make its copy on the main thread, and a long video would freeze the app.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets) return null;
   const [{ name, uri }] = assets;
-  const file = new File(uri);
+  const file = new File(Paths.cache, newId() + (/\.\w+$/.exec(name)?.[0] ?? ''));
+  await new File(uri).copy(file);
 
   async function read(start = 0, end = file.size) {
     const handle = file.open();
     try {
       handle.offset = start;
-      return handle.readBytes(Math.min(end, file.size) - start);
+      return handle.readBytes(Math.max(0, Math.min(end, file.size) - start));
     } finally {
       handle.close();
     }
   }
 
-  return { name, size: file.size, uri, read };
+  return { name, size: file.size, uri: file.uri, read };
 }
 
 export async function keepFile(place, url) {
@@ -52,8 +57,12 @@ export async function exportFile(place, type) {
   const folder = await Directory.pickDirectoryAsync().catch((error) => {
     if (!/CANCELLED/.test(error.code)) throw error;
   });
-  folder?.createFile(place.at(-1), type).write(await fileAt(place).bytes());
-  return Boolean(folder);
+  if (!folder) return false;
+  const bytes = await fileAt(place).bytes();
+  // iOS refuses a name that the folder already has. Android numbers the new file by itself.
+  const name = unusedName(place.at(-1), (wanted) => Platform.OS === 'ios' && new File(folder, wanted).exists);
+  folder.createFile(name, type).write(bytes);
+  return true;
 }
 
 export const shareFile = (place, type) => shareAsync(fileAt(place).uri, { mimeType: type });

@@ -14,6 +14,7 @@ export function JobStatus({ job: { status, error, progress }, label, note, onRet
     <LitCard working className="gap-3 p-4">
       <Working label={label} />
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}

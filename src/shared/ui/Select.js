@@ -21,7 +21,8 @@ export function Select({ label, options, value, onChange }) {
           accessibilityLabel={label}
           prompt={label}
           selectedValue={value}
-          onValueChange={(next) => onChange(next)}
+          // By position, because a browser hands back every value as text.
+          onValueChange={(picked, index) => onChange(options[index].value)}
           dropdownIconColor={colors.soft}
           style={BOX}
           itemStyle={WHEEL}
