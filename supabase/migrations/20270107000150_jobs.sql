@@ -82,6 +82,12 @@ declare
   failure text;
   shown jsonb := request - 'error' - 'cursor';
 begin
+  -- A deletion locks the subject and then the job. Any other order here could deadlock with it.
+  select * into job from private.jobs where lease = (request ->> 'lease')::uuid;
+  if found then
+    execute format('select from %s where id = $1 for no key update', job.subject::regclass) using job.id;
+  end if;
+
   update private.jobs set
     cursor = coalesce(request -> 'cursor', cursor), lease_until = private.lease_end(),
     failures = case when request ? 'error' then failures + 1 when request ? 'cursor' then 0 else failures end

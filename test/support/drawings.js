@@ -1,5 +1,6 @@
 import { call } from './functions.js';
-import { newId } from './stack.js';
+import { eventually, newId } from './stack.js';
+import { standIn } from './standIn.js';
 
 export const drawingBody = (order) => ({
   drawingId: newId(),
@@ -11,3 +12,8 @@ export async function draw(member, order) {
   const body = drawingBody(order);
   return { id: body.drawingId, ...(await call(member.client, 'drawing', body)) };
 }
+
+export const retryDrawing = (member, drawingId) => call(member.client, 'drawing', { drawingId });
+
+/** Waits until the picture server has had this many requests. */
+export const untilAskedFor = (pictures) => eventually(async () => (await standIn.requests('image')).length >= pictures);
