@@ -62,6 +62,23 @@ language sql set search_path = '' as $$
   update public.writings set current_version = added.n from added where id = writing
 $$;
 
+-- What the AI needs for a version: the `text` of version `from`, if one is named. For a version that an earlier
+-- attempt has stored it answers with the `written` writing, and for one that cannot be made with an `error`.
+create function public.writing_source(request jsonb) returns jsonb
+language sql stable security definer set search_path = '' as $$
+  select case
+    when bool_or(w.user_id <> (request ->> 'member')::uuid) then '{"error": "not_found"}'
+    when bool_or(v.id = (request ->> 'versionId')::uuid) then jsonb_build_object('written',
+      private.writing_view((request ->> 'writingId')::uuid, (request ->> 'member')::uuid))
+    when count(*) >= 200 then '{"error": "too_many_versions"}'
+    when not request ? 'from' then '{}'
+    when bool_or(v.n = (request ->> 'from')::integer)
+      then jsonb_build_object('text', max(v.text) filter (where v.n = (request ->> 'from')::integer))
+    else '{"error": "not_found"}' end
+  from public.writings w join public.writing_versions v on v.writing_id = w.id
+  where w.id = (request ->> 'writingId')::uuid
+$$;
+
 -- Stores what the AI wrote. A writing comes into being with its first version, so a failure leaves no row.
 create function public.add_writing_version(request jsonb) returns jsonb
 language plpgsql security definer set search_path = '' as $$
@@ -122,7 +139,7 @@ begin
   return private.writing_view(writing, auth.uid());
 end $$;
 
-revoke all on function public.add_writing_version, public.writing_by_id, public.revert_writing, public.edit_writing
-  from public, anon, authenticated;
+revoke all on function public.writing_source, public.add_writing_version, public.writing_by_id, public.revert_writing,
+  public.edit_writing from public, anon, authenticated;
 grant execute on function public.writing_by_id, public.revert_writing, public.edit_writing to authenticated;
-grant execute on function public.add_writing_version to service_role;
+grant execute on function public.writing_source, public.add_writing_version to service_role;
