@@ -8,13 +8,16 @@ create table public.threads (
   agent_name text,
   -- The link that the member came by. It is checked again on every send.
   share_token text,
-  file_id uuid,
+  -- The file that its answers draw on: the latest one attached. As with an agent, its name outlasts it.
+  file_id uuid references public.file_assets on delete set null,
+  file_name text,
   title text not null check (private.fits(title, 1, 80)),
   updated_at timestamptz not null default now()
 );
 
 create index threads_by_member on public.threads (user_id, updated_at desc, id);
 create index threads_by_agent on public.threads (agent_id, user_id);
+create index threads_by_file on public.threads (file_id) where file_id is not null;
 
 alter table public.threads enable row level security;
 create policy "A thread is its member's" on public.threads to authenticated using (user_id = (select auth.uid()));
@@ -32,9 +35,9 @@ create table public.messages (
   search_mode text not null default 'off' check (search_mode in ('off', 'standard', 'enhanced', 'research')),
   sources jsonb not null default '[]',
   blocks jsonb not null default '[]',
-  image_ids uuid[] not null default '{}',
+  image_ids uuid[] not null default '{}' check (role = 'assistant' or cardinality(image_ids) <= 1),
   status text not null default 'done' check (status in ('streaming', 'done', 'failed')),
-  -- Why an answer failed. A refused request has no answer, so `refused` is marked on the question.
+  -- Why an answer is not whole. A refused request has no answer, so `refused` is marked on the question.
   error text,
   -- A streaming answer is renewed while its function lives. Once this passes, the answer has failed.
   lease_until timestamptz,
@@ -42,6 +45,7 @@ create table public.messages (
 );
 
 create index messages_by_turn on public.messages (thread_id, turn desc, created_at desc);
+create index messages_streaming on public.messages (thread_id) where status = 'streaming';
 
 alter table public.messages enable row level security;
 create policy "Messages follow their thread" on public.messages to authenticated
@@ -54,6 +58,8 @@ grant all on public.messages to service_role;
 insert into storage.buckets (id, name, public, file_size_limit, allowed_mime_types)
 values ('pictures', 'pictures', false, 10485760, array['image/jpeg', 'image/png', 'image/webp']);
 
+create policy "Members add photos" on storage.objects for insert to authenticated
+  with check (bucket_id = 'pictures' and private.is_own_key(name));
 create policy "Members read their pictures" on storage.objects for select to authenticated
   using (bucket_id = 'pictures' and private.is_own_key(name));
 
@@ -88,16 +94,18 @@ $$;
 
 -- The member's threads, newest first, 30 a page; or just one of them.
 create function public.list_threads(skip integer default 0, thread uuid default null)
-returns table (id uuid, title text, updated_at timestamptz, file_id uuid, agent_name text, agent jsonb, preview text)
+returns table (
+  id uuid, title text, updated_at timestamptz, file_id uuid, file_name text, agent_name text, agent jsonb, preview text)
 language sql stable security definer set search_path = '' as $$
-  select t.id, t.title, t.updated_at, t.file_id, t.agent_name,
+  select t.id, t.title, t.updated_at, t.file_id, t.file_name, t.agent_name,
     (select to_jsonb(private.card(a)) from public.agents a
       where a.id = t.agent_id and private.may_see(a, t.user_id, t.share_token)),
     (select left(m.text, 160) from public.messages m
       where m.thread_id = t.id and m.status = 'done' order by m.turn desc, m.created_at desc limit 1)
-  from public.threads t
-  where t.user_id = auth.uid() and (thread is null or t.id = thread)
-  order by t.updated_at desc, t.id offset skip limit 30
+  from (
+    select * from public.threads where user_id = auth.uid() and (thread is null or id = thread)
+    order by updated_at desc, id offset skip limit 30) t
+  order by t.updated_at desc, t.id
 $$;
 
 -- The 25 turns before a given one, oldest first. Reading them fails any answer whose function has died.

@@ -1,6 +1,8 @@
 // The web pages that sample search results point to. A script gives a `title` and the `html` of the article.
 
-const SAMPLE = '<p>This sample page comes from the development stand-in. Set SEARCH_BASE_URL to search the web.</p>';
+const SAMPLE =
+  '<p>This sample page comes from the development stand-in. Set SEARCH_BASE_URL to search the web.</p>' +
+  '<p>Sample figures: A has 12, B has 30 and C has 18.</p>';
 
 export default {
   path: /^\/pages\//,

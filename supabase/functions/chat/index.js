@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { converse } from '../_shared/answer/converse.js';
 import { eventStream, serve } from '../_shared/http.js';
 import { messageText, SEARCH_MODES } from '../_shared/rules/chat.js';
-import { storeObject } from '../_shared/storage.js';
+import { answerTurn } from './answer.js';
 import { beginTurn, recordAnswer } from './turn.js';
 
 const schema = z.object({
@@ -15,20 +14,16 @@ const schema = z.object({
     .regex(/^[\w-]{1,64}$/)
     .nullish(),
   searchMode: z.enum(SEARCH_MODES).default('off'),
+  photoId: z.guid().nullish(),
+  fileId: z.guid().nullish(),
 });
 
 serve({ schema }, async ({ member, body }) => {
-  const { answerId, turn, agent, history, question } = await beginTurn(member, body);
+  const { answerId, turn, ...context } = await beginTurn(member, body);
   return eventStream(async (send) => {
     send('start', { answerId, turn });
     await recordAnswer(answerId, send, (emit, signal) =>
-      converse({
-        agent,
-        messages: [...history, { role: 'user', text: question }],
-        showPicture: async (image) => emit('picture', { id: (await storeObject('pictures', member, image)).id }),
-        emit,
-        signal,
-      }),
+      answerTurn({ ...context, member, mode: body.searchMode, emit, signal }),
     );
   });
 });

@@ -1,7 +1,7 @@
 import { backend, dataOf } from '../_shared/backend.js';
 import { report } from '../_shared/http.js';
-import { EMPTY_ANSWER, withEvent } from '../_shared/rules/chat.js';
-import { codeOf, Failure } from '../_shared/rules/failure.js';
+import { EMPTY_ANSWER, endingOf, withEvent } from '../_shared/rules/chat.js';
+import { Failure } from '../_shared/rules/failure.js';
 import { firstChars, oneLine, storable } from '../_shared/rules/text.js';
 import { historyChars, perMinute } from '../_shared/settings.js';
 
@@ -32,10 +32,10 @@ export async function recordAnswer(answerId, send, produce) {
   const unwanted = new AbortController();
   let answer = EMPTY_ANSWER;
 
-  async function save(ending) {
-    const request = { ...answer, text: storable(answer.text), answerId, leaseSeconds: LEASE_SECONDS, ...ending };
-    const { open } = await dataOf(backend.rpc('save_answer', { request }));
-    if (!open) unwanted.abort(new Failure('interrupted'));
+  async function save(more) {
+    const request = { ...answer, text: storable(answer.text), answerId, leaseSeconds: LEASE_SECONDS, ...more };
+    const { ended } = await dataOf(backend.rpc('save_answer', { request }));
+    if (ended) unwanted.abort(new Failure(ended));
   }
 
   function emit(event, data) {
@@ -43,12 +43,13 @@ export async function recordAnswer(answerId, send, produce) {
     send(event, data);
   }
 
-  const renewal = setInterval(() => save().catch(report), SAVE_EVERY_MS);
-  try {
-    await produce(emit, unwanted.signal).finally(() => clearInterval(renewal));
-    await save({ final: true });
-  } catch (error) {
-    await save({ final: true, error: codeOf(error) });
-    throw error;
-  }
+  let renewing;
+  const renewal = setInterval(() => (renewing = save().catch(report)), SAVE_EVERY_MS);
+  const work = produce(emit, unwanted.signal).finally(() => clearInterval(renewal));
+  const ending = await endingOf(work);
+  // A renewal that arrived after the last save would find the answer ended, and take it for lost.
+  await renewing;
+  await save({ final: true, ...ending });
+  unwanted.signal.throwIfAborted();
+  await work;
 }

@@ -14,8 +14,8 @@ const offer = ({ name, description, input }) => ({
   function: { name, description, parameters: jsonSchemaOf(input) },
 });
 
-function sourceList(emit) {
-  const sources = [];
+function sourceList(found, emit) {
+  const sources = [...found];
   function cite(source) {
     if (!sources.some(({ url }) => url === source.url)) {
       sources.push(source);
@@ -45,11 +45,14 @@ async function runCall(call, tools, turn) {
 /**
  * Answers the last of `messages` as `agent` (or as Castlark itself), emitting the events that `withEvent` reads.
  * Real and trial chats both come through here, so a trial shows what the saved agent will do.
+ * The model reads the `briefings` just before that message; `sources` are the ones that they number.
+ * Resolves to the text that closes the answer.
  */
-export async function converse({ agent, messages, emit, showPicture, signal }) {
+export async function converse({ agent, messages, briefings = [], sources = [], emit, showPicture, signal }) {
   const switchedOn = TOOLS.filter(({ ability }) => agent?.abilities.includes(ability));
-  const turn = { messages, emit, showPicture, signal, ...sourceList(emit) };
-  const prompt = [{ role: 'system', content: instructionsFor(agent) }, ...alternating(messages)];
+  const turn = { messages, emit, showPicture, signal, ...sourceList(sources, emit) };
+  const briefed = messages.toSpliced(-1, 0, ...briefings.map((text) => ({ role: 'user', text })));
+  const prompt = [{ role: 'system', content: instructionsFor(agent) }, ...alternating(briefed)];
   let gap = '';
 
   for (let round = 0; round <= MOST_TOOL_ROUNDS; round += 1) {
@@ -63,7 +66,7 @@ export async function converse({ agent, messages, emit, showPicture, signal }) {
         gap = '';
       },
     });
-    if (toolCalls.length === 0) return;
+    if (toolCalls.length === 0) return text;
     if (text) gap = '\n\n';
 
     const calls = toolCalls.slice(0, MOST_CALLS_PER_ROUND);

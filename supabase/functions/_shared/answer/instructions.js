@@ -1,9 +1,15 @@
-import { QUOTED_RULE } from '../prompting.js';
+import { QUOTED_RULE, today } from '../prompting.js';
 import { REFUSAL_RULE } from '../providers/opening.js';
 import { isBuiltIn } from '../rules/agent.js';
 
 const ASSISTANT =
   'You are Castlark, a helpful assistant for work, life, study and emotional questions. Be accurate, warm and direct.';
+
+const HABITS = `Unless your role says otherwise:
+- Answer in the language that the person writes in, in Markdown.
+- Put code in a fenced block that names its language, and a formula between $ signs.
+- For a trip, give a day-by-day plan. For each sight, say what it is, how long it takes and how to get there.
+- Cite a numbered source as [1], and never invent one.`;
 
 function persona({ name, role, abilities, opener }) {
   const skills = abilities.filter((ability) => !isBuiltIn(ability));
@@ -16,13 +22,7 @@ function persona({ name, role, abilities, opener }) {
 
 /** The system message of every chat, real or trial. */
 export function instructionsFor(agent) {
-  return [
-    ...(agent ? persona(agent) : [ASSISTANT]),
-    `Today is ${new Date().toISOString().slice(0, 10)}. Unless your role says otherwise, answer in the language ` +
-      'that the person writes in. Use Markdown. Cite a numbered source as [1], and never invent one.',
-    QUOTED_RULE,
-    REFUSAL_RULE,
-  ]
+  return [...(agent ? persona(agent) : [ASSISTANT]), `Today is ${today()}.`, HABITS, QUOTED_RULE, REFUSAL_RULE]
     .filter(Boolean)
     .join('\n\n');
 }

@@ -3,12 +3,12 @@ import { webAddress } from '../rules/links.js';
 
 const linkify = new LinkifyIt({ fuzzyEmail: false });
 
-// Chinese and Japanese put no space between an address and the punctuation after it.
-const WIDE_PUNCTUATION = /[，。、；：！？（）「」『』《》【】]/g;
+// Chinese and Japanese put no space before an address, nor between it and the punctuation after it.
+const UNSPACED_EDGES = /(?<=[\u2e80-\ud7a3])(?=https?:)|[，。、；：！？（）「」『』《》【】]/g;
 
 /** The web addresses in a person's text. One typed without a scheme is taken as https. */
 export const linksIn = (text) =>
-  (linkify.match(text.replace(WIDE_PUNCTUATION, ' ')) ?? [])
+  (linkify.match(text.replace(UNSPACED_EDGES, ' ')) ?? [])
     .map(({ schema, raw }) => webAddress(schema ? raw : `https://${raw}`)?.href)
     .filter(Boolean);
 

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { guardedFetch } from '../fetchGuard.js';
 import { pageText } from '../pageText.js';
-import { quoted } from '../prompting.js';
+import { numbered, quoted } from '../prompting.js';
 import { generateImage } from '../providers/images.js';
 import { screenRequest } from '../providers/model.js';
-import { searchResults, toSource } from '../providers/search.js';
+import { QUERY_CHARS, searchResults, toSource } from '../providers/search.js';
 import { chartData, mindMapTree } from '../rules/blocks.js';
 import { Failure } from '../rules/failure.js';
 import { firstChars } from '../rules/text.js';
@@ -23,13 +23,11 @@ export const TOOLS = [
     ability: 'web_search',
     name: 'web_search',
     description: 'Search the web for current or factual information.',
-    input: z.object({ query: z.string().min(1).max(400) }),
+    input: z.object({ query: z.string().min(1).max(QUERY_CHARS) }),
     async run({ query }, { cite, signal }) {
       const found = (await searchResults(query, { signal })).slice(0, SOURCES_PER_SEARCH).map(toSource);
       if (found.length === 0) throw new Failure('no_sources');
-      return quoted(
-        found.map((source) => `[${cite(source)}] ${source.title}\n${source.url}\n${source.snippet}`).join('\n\n'),
-      );
+      return quoted(found.map((source) => numbered(cite(source), source, source.snippet)).join('\n\n'));
     },
   },
   {

@@ -4,7 +4,7 @@ import { openingFilter } from './opening.js';
 
 const KNOWN_ERRORS = [
   [/exceed_context_size|context size|maximum context length/i, 'context_full'],
-  [/image input is not supported|not a multimodal model|does not support (images|vision)/i, 'no_vision'],
+  [/image input|not a multimodal model|does not support (images|vision)/i, 'no_vision'],
   [/content_filter|content_policy/i, 'refused'],
 ];
 
@@ -13,10 +13,32 @@ const BAD_ENDINGS = { length: 'cut_off', repetition: 'cut_off', content_filter: 
 export const explainModelError = (text) => KNOWN_ERRORS.find(([pattern]) => pattern.test(text))?.[1];
 
 function joinToolCalls(calls, fragments) {
-  for (const { index = 0, id, function: part } of fragments) {
+  for (const [place, { index = place, id, function: part }] of fragments.entries()) {
     const call = calls.get(index) ?? { id: id || `call_${index}`, name: '', arguments: '' };
     calls.set(index, { ...call, name: call.name || part?.name, arguments: call.arguments + (part?.arguments ?? '') });
   }
+}
+
+/** The frames of a reply, in the batches that they arrive in. A server that does not stream sends one, bare. */
+async function* framesOf(body) {
+  const frames = [];
+  const parser = createParser({ onEvent: ({ data }) => data !== '[DONE]' && frames.push(data) });
+  let bare;
+  for await (const piece of body.pipeThrough(new TextDecoderStream())) {
+    bare ??= piece.startsWith('{') && [];
+    if (bare) bare.push(piece);
+    else parser.feed(piece);
+    yield frames.splice(0);
+  }
+  if (bare) yield [bare.join('')];
+}
+
+function readFrame(data) {
+  const { error, choices } = JSON.parse(data);
+  if (error) throw new Failure(explainModelError(data) ?? 'unavailable', data);
+  const { message, delta = message, finish_reason } = choices?.[0] ?? {};
+  if (delta?.refusal) throw new Failure('refused');
+  return { content: delta?.content ?? '', fragments: delta?.tool_calls ?? [], ending: finish_reason };
 }
 
 /**
@@ -30,19 +52,6 @@ export async function readChatStream(body, onText) {
   let fresh = '';
   let finish;
 
-  const parser = createParser({
-    onEvent({ data }) {
-      if (data === '[DONE]') return;
-      const frame = JSON.parse(data);
-      if (frame.error) throw new Failure(explainModelError(data) ?? 'unavailable', data);
-      const choice = frame.choices?.[0];
-      if (choice?.delta?.refusal) throw new Failure('refused');
-      if (choice?.delta?.content) fresh += filter.push(choice.delta.content);
-      joinToolCalls(calls, choice?.delta?.tool_calls ?? []);
-      finish = choice?.finish_reason || finish;
-    },
-  });
-
   // Frames that arrive together leave together, which keeps a fast model from costing one write a token.
   function flush() {
     if (fresh) onText?.(fresh);
@@ -51,8 +60,13 @@ export async function readChatStream(body, onText) {
   }
 
   try {
-    for await (const piece of body.pipeThrough(new TextDecoderStream())) {
-      parser.feed(piece);
+    for await (const frames of framesOf(body)) {
+      for (const frame of frames) {
+        const { content, fragments, ending } = readFrame(frame);
+        fresh += filter.push(content);
+        joinToolCalls(calls, fragments);
+        finish = ending || finish;
+      }
       flush();
     }
     if (finish === 'stop') fresh += filter.end();

@@ -3,6 +3,8 @@ import { siteOf, webAddress } from '../rules/links.js';
 import { firstChars, oneLine, storable } from '../rules/text.js';
 import { callService } from './call.js';
 
+export const QUERY_CHARS = 400;
+
 /** SearXNG reads a word that starts with `!`, `:` or `<` as a command. */
 export const plainQuery = (query) => oneLine(query.replace(/[\x1c-\x1f\x85]/g, ' ').replace(/(^|\s)[!:<]+/g, '$1'));
 

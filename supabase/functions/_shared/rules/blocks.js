@@ -16,6 +16,11 @@ const branch = (depth) =>
 
 export const mindMapTree = branch(3);
 
+export const outlineSections = z
+  .array(z.object({ heading: label, points: z.array(z.string().min(1).max(500)).max(12) }))
+  .min(1)
+  .max(12);
+
 export const chartData = z
   .object({
     kind: z.enum(['bar', 'line']),

@@ -3,9 +3,11 @@ import { boundedText } from './text.js';
 
 export const SEARCH_MODES = ['off', 'standard', 'enhanced', 'research'];
 export const MESSAGE_LIMITS = { min: 1, max: 20000 };
+export const TITLE_LIMITS = { min: 1, max: 80 };
 export const TRIAL_HISTORY_MOST = 40;
 
 export const messageText = boundedText(MESSAGE_LIMITS);
+export const threadTitle = boundedText(TITLE_LIMITS);
 
 export const EMPTY_ANSWER = { text: '', sources: [], blocks: [], imageIds: [] };
 
