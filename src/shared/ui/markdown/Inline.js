@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import { webAddress } from '#rules/links';
 import { openPage } from '../../lib/links';
 import { Span } from '../Text';
+import { Formula } from './Formula';
 
 export const SourcesContext = createContext([]);
 
@@ -15,12 +16,14 @@ function Link({ href, underline = true, children }) {
   );
 }
 
+/** `[1]`, or `[1, 2]`, in which each number opens its own source. */
 function Citation({ token }) {
-  return (
-    <Link href={useContext(SourcesContext)[token.number - 1]?.url} underline={false}>
-      {token.raw}
+  const sources = useContext(SourcesContext);
+  return [...token.raw.matchAll(/\D+(\d+)\]?/g)].map(([piece, number], index) => (
+    <Link key={index} href={sources[number - 1]?.url} underline={false}>
+      {piece}
     </Link>
-  );
+  ));
 }
 
 function Run({ token }) {
@@ -45,6 +48,8 @@ function Run({ token }) {
       return <Link href={token.href}>{token.text || token.href}</Link>;
     case 'citation':
       return <Citation token={token} />;
+    case 'formula':
+      return <Formula tex={token.tex} />;
     case 'br':
       return '\n';
     case 'escape':

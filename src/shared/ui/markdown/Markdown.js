@@ -1,76 +1,14 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { useLoaded } from '../../hooks/useLoaded';
 import { Text } from '../Text';
-import { CodeBlock } from './CodeBlock';
-import { Inline, SourcesContext } from './Inline';
-import { blocksOf } from './parse';
-import { Table } from './Table';
 
 const NO_SOURCES = [];
-const UNSEEN = ['space', 'def', 'checkbox'];
 
-function markerOf(list, item, index) {
-  if (item.task) return item.checked ? '☑' : '☐';
-  return list.ordered ? `${Number(list.start) + index}.` : '•';
-}
-
-function List({ token }) {
-  return (
-    <View role="list" className="gap-1">
-      {token.items.map((item, index) => (
-        <View key={index} role="listitem" className="flex-row gap-2">
-          <Text tone="soft">{markerOf(token, item, index)}</Text>
-          <View className="shrink gap-1">
-            <Blocks tokens={item.tokens} />
-          </View>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-function BlockOf({ token }) {
-  switch (token.type) {
-    case 'heading':
-      return (
-        <Text role="heading" aria-level={token.depth + 1} variant={token.depth < 3 ? 'bar' : 'body'} weight="bold">
-          <Inline tokens={token.tokens} />
-        </Text>
-      );
-    case 'code':
-      return <CodeBlock code={token.text} language={token.lang} />;
-    case 'list':
-      return <List token={token} />;
-    case 'table':
-      return <Table token={token} />;
-    case 'blockquote':
-      return (
-        <View className="gap-2 border-l-2 border-edge pl-3">
-          <Blocks tokens={token.tokens} />
-        </View>
-      );
-    case 'hr':
-      return <View className="my-1 border-t border-white/10" />;
-    // HTML comes here too, and stays text.
-    default:
-      return <Text>{token.tokens ? <Inline tokens={token.tokens} /> : token.raw.trim()}</Text>;
-  }
-}
-
-// While an answer streams, only its last block changes.
-const Block = memo(BlockOf, (before, after) => before.token.raw === after.token.raw);
-
-function Blocks({ tokens }) {
-  return tokens.filter(({ type }) => !UNSEEN.includes(type)).map((token, index) => <Block key={index} token={token} />);
-}
+const loadBlocks = () => import('./Blocks');
 
 /** A model's Markdown. `[n]` opens the nth of `sources`. */
 export function Markdown({ text, sources = NO_SOURCES }) {
-  return (
-    <SourcesContext value={sources}>
-      <View className="gap-2">
-        <Blocks tokens={blocksOf(text)} />
-      </View>
-    </SourcesContext>
-  );
+  const blocks = useLoaded('markdown', loadBlocks);
+  if (blocks) return <blocks.Document text={text} sources={sources} />;
+  // The bare text holds the place, and shows only if the renderer cannot be fetched.
+  return <Text className={blocks === null ? '' : 'opacity-0'}>{text}</Text>;
 }

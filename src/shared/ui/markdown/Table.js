@@ -1,13 +1,17 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../Text';
 import { Inline } from './Inline';
+import { Sideways } from './Sideways';
 
-const widthFor = (cells) => Math.min(220, Math.max(64, ...cells.map(({ text }) => text.length * 9 + 24)));
+// Chinese, Japanese and Korean characters are twice as wide as Latin ones.
+const spanOf = (text) => text.replace(/[\u2e80-\ud7a3\uff00-\uff60]/g, '..').length;
+
+const widthFor = (cells) => Math.min(220, Math.max(64, ...cells.map(({ text }) => spanOf(text) * 8 + 24)));
 
 export function Table({ token: { header, rows, align } }) {
   const widths = header.map((cell, column) => widthFor([cell, ...rows.map((row) => row[column])]));
   return (
-    <ScrollView horizontal tabIndex={0} className="grow-0">
+    <Sideways>
       <View role="table" className="overflow-hidden rounded-lg border border-white/10">
         {[header, ...rows].map((cells, line) => (
           <View key={line} role="row" className={`flex-row ${line === 0 ? 'bg-white/5' : 'border-t border-white/10'}`}>
@@ -30,6 +34,6 @@ export function Table({ token: { header, rows, align } }) {
           </View>
         ))}
       </View>
-    </ScrollView>
+    </Sideways>
   );
 }
