@@ -12,21 +12,26 @@ const COMPOSING_KEY = 229;
 const isSendKey = ({ key, shiftKey, isComposing, keyCode }) =>
   key === 'Enter' && !shiftKey && !isComposing && keyCode !== COMPOSING_KEY;
 
-/** The capsule that a message is typed in. Typing always works; `disabled` only holds sending back. */
-export function Composer({ value, onSend, disabled = false, placeholder, start, ...input }) {
+/**
+ * The capsule that a message is typed in, under any `children`. Typing always works; `disabled` only holds sending
+ * back. `whenBlank` is what is sent if nothing is typed. With `onStop`, Stop takes the place of Send.
+ */
+export function Composer({ value, whenBlank = '', onSend, onStop, disabled = false, start, children, ...input }) {
   const { t } = useTranslation();
-  const problem = problemWith(messageText, value);
+  const message = value.trim() ? value : whenBlank;
+  const problem = problemWith(messageText, message);
   const shownProblem = problem === 'required' ? undefined : problem;
   const ready = !problem && !disabled;
 
   function sendOnEnter(event) {
     if (!isSendKey(event.nativeEvent)) return;
     event.preventDefault();
-    if (ready) onSend(value);
+    if (ready) onSend(message);
   }
 
   return (
     <View className="gap-2 rounded-3xl bg-capsule p-2" style={capsuleGlow}>
+      {children}
       <View className="flex-row items-end gap-2">
         {start}
         <View className="flex-1">
@@ -34,7 +39,6 @@ export function Composer({ value, onSend, disabled = false, placeholder, start, 
             {...input}
             multiline
             label={t('common.message')}
-            placeholder={placeholder}
             value={value}
             invalid={Boolean(shownProblem)}
             onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
@@ -42,15 +46,26 @@ export function Composer({ value, onSend, disabled = false, placeholder, start, 
             className="max-h-32"
           />
         </View>
-        <IconButton
-          icon="send"
-          size={18}
-          label={t('common.send')}
-          tone={ready ? 'cyan' : 'soft'}
-          disabled={!ready}
-          onPress={() => onSend(value)}
-          className={ready ? 'bg-cyan/20' : 'bg-white/10'}
-        />
+        {onStop ? (
+          <IconButton
+            icon="stop"
+            size={18}
+            label={t('chat.stop')}
+            tone="lilac"
+            onPress={onStop}
+            className="bg-lilac/20"
+          />
+        ) : (
+          <IconButton
+            icon="send"
+            size={18}
+            label={t('common.send')}
+            tone={ready ? 'cyan' : 'soft'}
+            disabled={!ready}
+            onPress={() => onSend(message)}
+            className={ready ? 'bg-cyan/20' : 'bg-white/10'}
+          />
+        )}
       </View>
       <Problem problem={shownProblem} limits={MESSAGE_LIMITS} />
     </View>

@@ -1,5 +1,7 @@
+import { objectKey } from '#rules/storage';
 import { toCard } from '@/shared/lib/agentCards';
 import { streamFunction } from '@/shared/lib/functions';
+import { tidyStorage, uploadPicture } from '@/shared/lib/storage';
 import { dataOf, supabase } from '@/shared/lib/supabase';
 import { previewOf, turnsOf } from '../domain/turns';
 
@@ -13,9 +15,11 @@ const toThread = (row) => ({
   agent: row.agent && toCard(row.agent),
   agentName: row.agent?.name ?? row.agent_name,
   agentRemoved: Boolean(row.agent_name) && !row.agent,
+  fileId: row.file_id,
+  fileName: row.file_name,
 });
 
-const toMessage = ({ id, turn, role, text, sources, blocks, status, error, image_ids }) => ({
+const toMessage = ({ id, turn, role, text, sources, blocks, status, error, image_ids, search_mode }) => ({
   id,
   turn,
   role,
@@ -25,6 +29,7 @@ const toMessage = ({ id, turn, role, text, sources, blocks, status, error, image
   status,
   error,
   imageIds: image_ids,
+  searchMode: search_mode,
 });
 
 export const listThreads = async (skip) => (await dataOf(supabase.rpc('list_threads', { skip }))).map(toThread);
@@ -40,4 +45,22 @@ export async function listTurns(thread, before) {
   return turnsOf((await dataOf(supabase.rpc('thread_messages', { thread, before_turn: before }))).map(toMessage));
 }
 
-export const streamAnswer = (request, onEvent) => streamFunction('chat', request, onEvent);
+/** Asks a `question` of `{id, text, searchMode, photo?}`. The server drops a photo that no message names, so each try uploads it. */
+export async function streamAnswer(member, { question, ...request }, onEvent, signal) {
+  const { id: messageId, text, searchMode, photo } = question;
+  if (photo) await uploadPicture('pictures', objectKey(member, photo.id), photo.uri);
+  return streamFunction('chat', { ...request, messageId, text, searchMode, photoId: photo?.id }, onEvent, signal);
+}
+
+export const stopAnswer = (answer) => dataOf(supabase.rpc('stop_answer', { answer }));
+
+export const renameThread = (id, title) =>
+  dataOf(supabase.from('threads').update({ title }).eq('id', id).select('id').single());
+
+async function deleteFrom(table, id) {
+  await dataOf(supabase.from(table).delete().eq('id', id));
+  tidyStorage();
+}
+
+export const deleteThread = (id) => deleteFrom('threads', id);
+export const deleteMessage = (id) => deleteFrom('messages', id);

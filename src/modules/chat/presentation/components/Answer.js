@@ -1,41 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { objectKey } from '#rules/storage';
-import { useMember } from '@/shared/hooks/useMember';
-import { Bubble, ErrorNotice, Markdown, SourceRail, StoredImage, Working } from '@/shared/ui';
-import { AnswerBlock } from './AnswerBlock';
+import { Bubble, Markdown, SourceRail } from '@/shared/ui';
+import { AnswerBlock, DRAWING_SIZE } from './AnswerBlock';
+import { AnswerFailure, AnswerProgress } from './AnswerStatus';
+import { Picture } from './Picture';
 
-const needsWidth = (text) => /^(\||```)/m.test(text);
+const needsWidth = (text, sources) => sources.length > 0 || /^ *(\||```|#)/m.test(text);
 
 /** An assistant's message in any state, in a thread or a trial. */
-export function Answer({ answer: { text, sources, blocks, imageIds, status, activity, error }, onRetry }) {
+export function Answer({ answer, onLongPress, ...retries }) {
   const { t } = useTranslation();
-  const member = useMember();
+  const { text, sources, blocks, imageIds, status, activity } = answer;
   return (
     <View className="gap-3" aria-busy={status === 'streaming'}>
       {text !== '' && (
-        <Bubble wide={needsWidth(text)}>
+        <Bubble wide={needsWidth(text, sources)} onLongPress={onLongPress}>
           <Markdown text={text} sources={sources} />
         </Bubble>
       )}
       {blocks.map((block, index) => (
         <AnswerBlock key={index} block={block} />
       ))}
-      {member &&
-        imageIds.map((id) => (
-          <StoredImage
-            key={id}
-            bucket="pictures"
-            objectKey={objectKey(member.id, id)}
-            label={t('chat.picture')}
-            style={{ width: '88%' }}
-          />
-        ))}
+      {imageIds.map((id) => (
+        <Picture key={id} id={id} label={t('chat.picture')} style={DRAWING_SIZE} />
+      ))}
       {sources.length > 0 && <SourceRail sources={sources} />}
-      {status === 'streaming' && (activity || !text) && (
-        <Working label={t(`chat.activity.${activity?.kind ?? 'thinking'}`)} />
-      )}
-      {status === 'failed' && <ErrorNotice error={error} onRetry={onRetry} />}
+      {status === 'streaming' && (activity || !text) && <AnswerProgress {...activity} />}
+      {status === 'failed' && <AnswerFailure answer={answer} {...retries} />}
     </View>
   );
 }

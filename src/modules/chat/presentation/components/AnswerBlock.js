@@ -1,45 +1,31 @@
-import { Image } from 'expo-image';
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '@/shared/errors/errorText';
-import { Card, MindMap, Notice, Spinner } from '@/shared/ui';
+import { Card, MindMap, Section } from '@/shared/ui';
+import { ToolFailure } from './AnswerStatus';
+import { Chart } from './Chart';
+import { Outline } from './Outline';
+import { Picture } from './Picture';
 
-const Chart = lazy(() => import('./Chart'));
+export const DRAWING_SIZE = { width: '88%' };
 
 export function AnswerBlock({ block }) {
   const { t } = useTranslation();
   switch (block.type) {
+    case 'outline':
+      return <Outline sections={block.sections} />;
     case 'chart':
-      return (
-        <Card>
-          <Suspense fallback={<Spinner />}>
-            <Chart chart={block} />
-          </Suspense>
-        </Card>
-      );
+      return <Chart chart={block} />;
     case 'mindmap':
       return (
         <Card>
-          <MindMap root={block.root} />
+          <Section label={t('common.mindMap')}>
+            <MindMap root={block.root} />
+          </Section>
         </Card>
       );
     case 'picture':
-      return (
-        <Image
-          source={{ uri: block.uri }}
-          accessibilityLabel={t('chat.picture')}
-          contentFit="contain"
-          style={{ width: '88%', aspectRatio: 1, borderRadius: 12 }}
-        />
-      );
+      return <Picture uri={block.uri} label={t('chat.picture')} style={DRAWING_SIZE} />;
     case 'tool_failure':
-      return (
-        <Notice
-          accent="amber"
-          icon="warning-outline"
-          text={t('chat.toolFailed', { ability: t(`abilities.${block.ability}.name`), reason: errorText(block.code) })}
-        />
-      );
+      return <ToolFailure {...block} />;
     default:
       return null;
   }

@@ -10,7 +10,7 @@ export function useStartChat() {
   const { ask } = useAsk();
   return useMembersOnly()(({ id: agentId, token }, text) => {
     const threadId = text && newId();
-    if (text) ask({ request: { threadId, messageId: newId(), text, agentId, shareToken: token } });
+    if (text) ask({ threadId, agentId, shareToken: token, question: { id: newId(), text, searchMode: 'off' } });
     navigation.push(ROUTES.thread, { agentId, ...(token && { token }), ...(threadId && { threadId }) });
   });
 }

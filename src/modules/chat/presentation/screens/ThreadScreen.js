@@ -1,59 +1,45 @@
 import { useTranslation } from 'react-i18next';
-import {
-  AgentAvatar,
-  Composer,
-  ErrorNotice,
-  Footer,
-  Notice,
-  QueryState,
-  Screen,
-  ScrollBody,
-  SignInPrompt,
-} from '@/shared/ui';
+import { AgentAvatar, IconButton, QueryState, Screen, ScrollBody, SignInPrompt } from '@/shared/ui';
+import { ThreadComposer } from '../components/ThreadComposer';
+import { ThreadFile } from '../components/ThreadFile';
+import { ThreadMenu } from '../components/ThreadMenu';
 import { ThreadOpening } from '../components/ThreadOpening';
 import { TurnList } from '../components/TurnList';
+import { useMenuFor } from '../hooks/useMenuFor';
 import { useThread } from '../hooks/useThread';
 
 const NEW_THREAD = {};
 
-function Conversation({ needsSignIn, loading, turns, rows, agent, composer, liveKey, askAgain }) {
+function Conversation({ needsSignIn, turns, agent, agentRemoved, composer }) {
   if (needsSignIn) return <SignInPrompt />;
-  if (loading) {
+  if (turns.loading) {
     return (
       <ScrollBody>
-        <QueryState query={turns} />
+        <QueryState query={turns.query} />
       </ScrollBody>
     );
   }
-  if (rows.length === 0) return <ThreadOpening agent={agent} composer={composer} />;
-  return <TurnList rows={rows} turns={turns} opener={agent?.opener} liveKey={liveKey} onRetry={askAgain} />;
+  if (turns.rows.length === 0) return <ThreadOpening agent={agent} composer={composer} />;
+  return <TurnList turns={turns} opener={agent?.opener} closed={agentRemoved} />;
 }
 
-export function ThreadScreen({ route }) {
+export function ThreadScreen({ route: { params = NEW_THREAD }, navigation }) {
   const { t } = useTranslation();
-  const state = useThread(route.params ?? NEW_THREAD);
-  const { thread, agent, agentRemoved, composer } = state;
+  const state = useThread(params);
+  const menu = useMenuFor();
+  const { thread, agent } = state;
   return (
     <Screen
       title={agent?.name ?? thread?.agentName ?? thread?.title ?? t('chat.new')}
       start={agent && <AgentAvatar agent={agent} size={32} />}
+      actions={
+        thread && <IconButton icon="ellipsis-horizontal" label={t('chat.options')} onPress={() => menu.open(thread)} />
+      }
     >
+      {thread?.fileName && <ThreadFile thread={thread} />}
       <Conversation {...state} />
-      <Footer hairline={false}>
-        {agentRemoved ? (
-          <Notice accent="amber" icon="person-remove-outline" text={t('chat.agentRemovedText')} />
-        ) : (
-          <ErrorNotice error={composer.error} onRetry={composer.retry} />
-        )}
-        <Composer
-          value={composer.text}
-          onChangeText={composer.type}
-          onSend={composer.send}
-          disabled={composer.disabled}
-          autoFocus={!route.params?.threadId}
-          placeholder={t('chat.placeholder', { name: agent?.name ?? t('shell.name') })}
-        />
-      </Footer>
+      <ThreadComposer {...state} params={params} />
+      {menu.subject && <ThreadMenu menu={menu} onDeleted={navigation.goBack} />}
     </Screen>
   );
 }
