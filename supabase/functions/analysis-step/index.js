@@ -1,10 +1,4 @@
 import { serveJob } from '../_shared/jobs.js';
-import { readDocument } from './documents.js';
-import { findFile } from './rows.js';
-import { summarise } from './summary.js';
+import { analysisStep } from './step.js';
 
-const TASKS = { readDocument, summarise };
-
-serveJob('analysis-step', async ({ id, cursor, signal }) =>
-  TASKS[cursor.task ?? 'readDocument'](await findFile(id), cursor, signal),
-);
+serveJob('analysis-step', analysisStep);
