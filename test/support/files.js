@@ -37,3 +37,24 @@ export async function analyse(member, file) {
 
 /** Gives a member an analysed file, and returns its row. The model is asked, so script its next replies afterwards. */
 export const addFile = async (member, content, name) => analyse(member, await uploadFile(member, content, name));
+
+export const addLink = async (member, url) =>
+  analyse(member, await addFileRow(member, { kind: 'link', format: 'html', name: url, url, size: 0 }));
+
+export const passagesOf = (member, file) =>
+  dataOf(member.client.from('file_passages').select('text, subtitles').eq('file_id', file.id).order('n'));
+
+export const originalOf = async (member, file) => (await passagesOf(member, file)).map(({ text }) => text).join('');
+
+/** What the model answers when it is asked for a file's analysis. */
+export const ANALYSIS = {
+  intro: 'A report on the harbour ferry in 2026. More people rode it, and it cost less to run.',
+  keyPoints: ['Journeys rose by 12% to 1.4 million.', 'The two electric boats cut fuel costs by a third.'],
+  mindmap: {
+    label: 'Harbour ferry',
+    children: [
+      { label: 'Passengers', children: [{ label: 'Up 12%', children: [] }] },
+      { label: 'Costs', children: [{ label: 'Electric boats', children: [] }] },
+    ],
+  },
+};

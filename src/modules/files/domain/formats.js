@@ -7,8 +7,7 @@ const RECORDING = { mostBytes: MOST_MEDIA_BYTES, tooLarge: 'recording_too_large'
 // A format with a `reader` is read on the device, and only its text is uploaded.
 const FAMILIES = [
   { ...DOCUMENT, formats: ['pdf', 'docx', 'doc'] },
-  { ...DOCUMENT, formats: ['xlsx', 'xls'], reader: 'workbook' },
-  { ...DOCUMENT, formats: ['csv', 'tsv'], reader: 'table' },
+  { ...DOCUMENT, formats: ['xlsx', 'xls', 'csv', 'tsv'], reader: 'sheets' },
   { ...DOCUMENT, formats: ['txt', 'md'], reader: 'text' },
   { ...RECORDING, kind: 'audio', formats: ['mp3', 'wav', 'm4a'] },
   { ...RECORDING, kind: 'video', formats: ['mp4', 'mov'] },

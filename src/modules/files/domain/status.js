@@ -13,6 +13,7 @@ const LASTING = [
   'recording_too_long',
   'refused',
   'sound_unsupported',
+  'word_too_complex',
 ];
 
 export const isRunning = ({ status }) => status === 'uploading' || status === 'processing';

@@ -1,7 +1,6 @@
 import { Failure } from '#rules/failure';
-import { FILES_BUCKET, MOST_NAME_CHARS, PART_TYPE } from '#rules/files';
+import { FILES_BUCKET, nameFrom, PART_TYPE } from '#rules/files';
 import { objectKey } from '#rules/storage';
-import { firstChars, storable } from '#rules/text';
 import { callFunction } from '@/shared/lib/functions';
 import { dataOf, ignoreDuplicate, supabase } from '@/shared/lib/supabase';
 
@@ -11,9 +10,7 @@ const FIELDS = `id, kind, format, name, url, size, parts, status, error, progres
   charCount:char_count, durationSec:duration_sec, analysis:file_analyses(intro, mindmap, keyPoints:key_points)`;
 
 export const createFile = ({ name, ...fields }) =>
-  dataOf(supabase.from('file_assets').insert({ ...fields, name: firstChars(storable(name), MOST_NAME_CHARS) })).catch(
-    ignoreDuplicate,
-  );
+  dataOf(supabase.from('file_assets').insert({ ...fields, name: nameFrom(name) })).catch(ignoreDuplicate);
 
 /** A file with its `analysis`, or null if it no longer exists. */
 export const findFile = (id) => dataOf(supabase.from('file_assets').select(FIELDS).eq('id', id).maybeSingle());

@@ -2,7 +2,7 @@ import { codeOf } from '#rules/failure';
 import { keyedState } from '@/shared/lib/keyedState';
 import { refresh } from '@/shared/lib/queryClient';
 import { sendFile } from '../application/sendFile';
-import { findFile, reportUpload, startAnalysis, uploadPart } from './fileRepository';
+import { createFile, findFile, reportUpload, startAnalysis, uploadPart } from './fileRepository';
 
 /** `{content, running, error}` for each file that has been sent since the app was opened. */
 export const uploads = keyedState();
@@ -26,6 +26,14 @@ export async function startUpload(member, fileId, content = uploads.read(fileId)
     await reportUpload(fileId, codeOf(error)).catch(() => {});
     await refresh('files', 'library');
   }
+}
+
+/** Creates a file's row, and returns its id while its `content`, which a link does not have, is still being sent. */
+export async function beginFile(member, fields, content) {
+  await createFile(fields);
+  startUpload(member, fields.id, content);
+  refresh('files', 'library');
+  return fields.id;
 }
 
 /**

@@ -2,22 +2,16 @@ import { useAction } from '@/shared/hooks/useAction';
 import { useMember, useMembersOnly } from '@/shared/hooks/useMember';
 import { pickFile } from '@/shared/lib/deviceFiles';
 import { newId } from '@/shared/lib/ids';
-import { refresh } from '@/shared/lib/queryClient';
 import { admitFile } from '../../domain/formats';
-import { createFile } from '../../infrastructure/fileRepository';
 import { contentOf } from '../../infrastructure/readers';
-import { startUpload } from '../../infrastructure/uploads';
+import { beginFile } from '../../infrastructure/uploads';
 
 async function addFile(member, options) {
   const picked = await pickFile();
   if (!picked) return null;
   const { kind, format, reader } = admitFile(picked, options);
   const content = await contentOf(picked, reader);
-  const id = newId();
-  await createFile({ id, kind, format, name: picked.name, size: content.size });
-  startUpload(member.id, id, content);
-  refresh('library');
-  return id;
+  return beginFile(member.id, { id: newId(), kind, format, name: picked.name, size: content.size }, content);
 }
 
 /**
