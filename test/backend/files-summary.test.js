@@ -109,7 +109,10 @@ test('a job outlives a restart of the backend, slow servers end in a reason, and
     const cat = await newMember();
     await standIn.script('ai', { hold: 'slow', object: ANALYSIS, always: true });
     await standIn.script('speech', { hold: 'slow', always: true });
-    const slowed = await Promise.all([addFile(cat, 'Text'), addFile(cat, recordingOf('mp3', tone(2)), 'memo.mp3')]);
+    const slowed = await Promise.all([
+      addFile(cat, 'Text'),
+      addFile(cat, await recordingOf('mp3', tone(2)), 'memo.mp3'),
+    ]);
     expect(slowed.map(({ error }) => error)).toEqual(['unavailable', 'unavailable']);
     await expect(analyse(cat, slowed[0])).rejects.toThrow('rate_limited');
   } finally {

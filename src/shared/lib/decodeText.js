@@ -7,7 +7,7 @@ globalThis.TextDecoder = TextDecoder;
 
 // Given all that it knows, the detector takes short texts for rare DOS and Mac code pages.
 const ENCODINGS = [
-  ...['utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be'],
+  ...['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be'],
   ...['windows-1252', 'windows-1251', 'gb18030', 'big5', 'shift_jis', 'euc-kr'],
 ];
 

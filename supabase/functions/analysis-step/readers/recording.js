@@ -46,6 +46,26 @@ function mp3Recording(stored) {
   };
 }
 
+/** What a packet of uncompressed sound holds from a time on. In a MOV, one such packet can last a minute. */
+function pcmFrom(seconds, packet, { sampleRate }) {
+  const { data, timestamp, duration } = packet;
+  const passed = Math.max(Math.floor((seconds - timestamp) * sampleRate), 0);
+  return packet.clone({
+    data: data.subarray(passed * Math.round(data.length / (duration * sampleRate))),
+    timestamp: timestamp + passed / sampleRate,
+    duration: duration - passed / sampleRate,
+  });
+}
+
+// One at a time, since reading ahead would fetch parts that this step does not need.
+async function* packetsFrom(track, seconds, config) {
+  const packets = new EncodedPacketSink(track);
+  // In a trimmed video the sound begins before zero, and in some others after it.
+  let packet = await packets.getPacket(Math.max(seconds, await track.getFirstTimestamp()));
+  yield config.codec.startsWith('pcm') ? pcmFrom(seconds, packet, config) : packet;
+  while ((packet = await packets.getNextPacket(packet))) yield packet;
+}
+
 async function cutTrack(track, codec, stored, from) {
   const format = [new WavOutputFormat(), new Mp4OutputFormat(), new MovOutputFormat()].find((each) =>
     each.getSupportedAudioCodecs().includes(codec),
@@ -56,30 +76,25 @@ async function cutTrack(track, codec, stored, from) {
   await output.start();
 
   const meta = { decoderConfig: await track.getDecoderConfig() };
-  const packets = new EncodedPacketSink(track);
-  // In a trimmed video the sound begins before zero, and in others after it.
-  let packet = await packets.getPacket(Math.max(from.seconds, await track.getFirstTimestamp()));
-  const start = packet.timestamp;
   const lastPart = stored.partsRead + PARTS_PER_PIECE;
-  let seconds;
+  const piece = { extension: format.fileExtension, last: true, placeAt: (seconds) => ({ seconds }) };
   let size = 0;
-  do {
-    await sound.add(packet.clone({ timestamp: packet.timestamp - start }), meta);
+  for await (const packet of packetsFrom(track, from.seconds, meta.decoderConfig)) {
+    piece.start ??= packet.timestamp;
+    if (
+      packet.timestamp - piece.start >= PIECE_SECONDS ||
+      size >= PIECE_BYTES ||
+      (size && stored.partsRead > lastPart)
+    ) {
+      Object.assign(piece, { end: { seconds: packet.timestamp }, last: false });
+      break;
+    }
+    await sound.add(packet.clone({ timestamp: packet.timestamp - piece.start }), meta);
     size += packet.byteLength;
-    const next = await packets.getNextPacket(packet);
-    seconds = next?.timestamp ?? packet.timestamp + packet.duration;
-    packet = next;
-  } while (packet && seconds - start < PIECE_SECONDS && size < PIECE_BYTES && stored.partsRead < lastPart);
+    piece.end = { seconds: packet.timestamp + packet.duration };
+  }
   await output.finalize();
-
-  return {
-    bytes: output.target.buffer,
-    extension: format.fileExtension,
-    start,
-    end: { seconds },
-    last: !packet,
-    placeAt: (time) => ({ seconds: time }),
-  };
+  return { ...piece, bytes: output.target.buffer };
 }
 
 async function trackRecording(input, stored) {
@@ -101,5 +116,7 @@ async function trackRecording(input, stored) {
 export function openRecording(stored) {
   const source = new CustomSource({ getSize: () => stored.size, read: stored.read, maxCacheSize: 0 });
   const input = new Input({ source, formats: [MP4, QTFF, WAVE, MP3] });
-  return orCorrupt(async () => ((await input.getFormat()) === MP3 ? mp3Recording(stored) : trackRecording(input, stored)));
+  return orCorrupt(async () =>
+    (await input.getFormat()) === MP3 ? mp3Recording(stored) : trackRecording(input, stored),
+  );
 }
