@@ -58,3 +58,9 @@ export const ANALYSIS = {
     ],
   },
 };
+
+/** In a browser, presses a button that opens the picker, and picks a file whose MIME type is wrong. */
+export async function chooseFile(opener, name, content) {
+  const [picker] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
+  await picker.setFiles({ name, mimeType: 'image/png', buffer: Buffer.from(content) });
+}

@@ -1,4 +1,4 @@
-import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { chardet } from 'jschardet';
 import { Failure } from '#rules/failure';
 
@@ -11,10 +11,15 @@ const ENCODINGS = [
   ...['windows-1252', 'windows-1251', 'gb18030', 'big5', 'shift_jis', 'euc-kr'],
 ];
 
-/** The one place where a file's bytes become text. Its libraries are large, so load it only by `import()`. */
-export function decodeText(bytes) {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1 });
+function detect(bytes) {
+  // Without blank lines in front, a text that begins with "BMI" or "MZ" is taken for a picture or a program.
+  const padded = new Uint8Array(bytes.length + 2).fill(0x0a, 0, 2);
+  padded.set(bytes, 2);
+  const { encoding } = chardet.detect(padded, { includeEncodings: ENCODINGS, maxBytes: padded.length });
   if (!encoding) throw new Failure('not_text');
   // The detector spells UTF-16 as Python does.
-  return legacyHookDecode(bytes, encoding.replace('16-', '16'));
+  return encoding.replace('16-', '16');
 }
+
+/** The one place where a file's bytes become text. Its libraries are large, so load it only by `import()`. */
+export const decodeText = (bytes) => new TextDecoder(getBOMEncoding(bytes) ?? detect(bytes)).decode(bytes);

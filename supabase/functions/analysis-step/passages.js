@@ -1,4 +1,4 @@
-import { clockTime } from '../_shared/rules/files.js';
+import { clockTime } from '../_shared/rules/time.js';
 
 export const PASSAGE_CHARS = 1000;
 

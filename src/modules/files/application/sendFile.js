@@ -23,6 +23,9 @@ export async function sendFile(content, backend) {
     }
   }
 
-  await Promise.all(Array.from({ length: LANES }, lane));
+  const lanes = Array.from({ length: LANES }, lane);
+  // A part that is still on its way is waited for, or a quick Retry would send it twice.
+  await Promise.allSettled(lanes);
+  await Promise.all(lanes);
   await backend.analyse();
 }

@@ -18,14 +18,14 @@ const rowsOf = (sheet) =>
 
 const linesOf = (rows) => rows.map((row) => row.join('\t').trimEnd()).join('\n');
 
-// With this first line, xlsx neither guesses the separator nor takes a text that starts with "ID" for another format.
-const splitBy = (separator, text) =>
-  rowsOf(read(`sep=${separator}\n${text}`, { ...OPTIONS, type: 'string' }).Sheets.Sheet1);
-
 /** How many rows a separator cuts into the same number of cells. xlsx's own guess is fooled by decimal commas. */
 function evenRows(separator, text) {
   const rowsByWidth = {};
-  for (const { length } of splitBy(separator, text.slice(0, SAMPLE_CHARS))) {
+  for (const line of text
+    .slice(0, SAMPLE_CHARS)
+    .replace(/"[^"]*"/g, '')
+    .split('\n')) {
+    const { length } = line.split(separator);
     if (length > 1) rowsByWidth[length] = (rowsByWidth[length] ?? 0) + 1;
   }
   return Math.max(0, ...Object.values(rowsByWidth));
@@ -48,5 +48,7 @@ export function workbookText(data, type = 'array') {
 export function tableText(text) {
   if (MARKUP.test(text)) return workbookText(text.trim(), 'string');
   const scores = SEPARATORS.map((separator) => evenRows(separator, text));
-  return linesOf(splitBy(SEPARATORS[scores.indexOf(Math.max(...scores))], text));
+  // With this first line, xlsx neither guesses the separator nor takes a text that starts with "ID" for another format.
+  const table = text.replace(/^(sep=.\n)?/i, `sep=${SEPARATORS[scores.indexOf(Math.max(...scores))]}\n`);
+  return linesOf(rowsOf(read(table, { ...OPTIONS, type: 'string' }).Sheets.Sheet1));
 }

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
-import { clockTime, isRecording } from '#rules/files';
+import { isRecording } from '#rules/files';
 import { siteOf } from '#rules/links';
+import { clockTime } from '#rules/time';
 
 export const KIND_ICONS = {
   document: 'document-text-outline',

@@ -1,10 +1,8 @@
-import Slider from '@react-native-community/slider';
 import { VideoView } from 'expo-video';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { clockTime } from '#rules/files';
-import { colors } from '@/shared/theme';
-import { Button, Card, ErrorNotice, IconButton, Text } from '@/shared/ui';
+import { Button, Card, ErrorNotice, IconButton } from '@/shared/ui';
+import { SeekBar } from '@/shared/ui/SeekBar';
 import { usePosition } from '../../hooks/usePlayback';
 
 const VIDEO_SHARE_OF_WINDOW = 0.25;
@@ -13,24 +11,17 @@ function SoundControls({ seconds, playback: { player, playing, playFrom } }) {
   const { t } = useTranslation();
   const position = usePosition(player);
   return (
-    <Card className="flex-row items-center gap-2 p-1 pr-3">
+    <Card className="flex-row items-center gap-3 px-3 pb-2">
       <IconButton
         icon={playing ? 'pause' : 'play'}
-        tone="cyan"
+        tone="deep"
+        className="mt-2 bg-cyan"
         label={t(playing ? 'files.player.pause' : 'files.player.play')}
         onPress={() => (playing ? player.pause() : playFrom(position < seconds - 1 ? position : 0))}
       />
-      <Slider
-        aria-label={t('files.player.position')}
-        value={position}
-        maximumValue={seconds}
-        onSlidingComplete={playFrom}
-        minimumTrackTintColor={colors.cyan}
-        maximumTrackTintColor={colors.edge}
-        thumbTintColor={colors.cyan}
-        style={{ flex: 1, height: 44 }}
-      />
-      <Text variant="caption" tone="soft">{`${clockTime(position * 1000)} / ${clockTime(seconds * 1000)}`}</Text>
+      <View className="flex-1">
+        <SeekBar label={t('files.player.position')} position={position} seconds={seconds} onSeek={playFrom} />
+      </View>
     </Card>
   );
 }

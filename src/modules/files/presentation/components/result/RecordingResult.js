@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { clockTime } from '#rules/files';
+import { clockTime } from '#rules/time';
 import { accents } from '@/shared/theme';
 import { PagedList, Text, Touch } from '@/shared/ui';
 import { useSubtitles } from '../../hooks/usePassages';
