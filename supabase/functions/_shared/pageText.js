@@ -6,6 +6,7 @@ import { storable } from './rules/text.js';
 const MOST_PAGE_BYTES = 2 * 1024 * 1024;
 const MOST_TOTAL_DEPTH = 50_000;
 
+const LINE_END = '\u2029';
 const LINE_ENDERS = 'p, div, br, li, dt, dd, tr, pre, blockquote, figcaption, h1, h2, h3, h4, h5, h6';
 const NOT_TEXT = 'head, title, script, style, noscript, template, svg, nav, footer';
 
@@ -26,18 +27,26 @@ function wholePage(document) {
   return { title, content: document.querySelector('main') ?? document.documentElement };
 }
 
+/** An element's text, with its lines ending where a browser would end them, not where its source does. */
+function shownText(content) {
+  for (const code of content.querySelectorAll('pre')) code.textContent = code.textContent.replaceAll('\n', LINE_END);
+  for (const block of content.querySelectorAll(LINE_ENDERS)) block.after(LINE_END);
+  for (const cell of content.querySelectorAll('td, th')) cell.after(' ');
+  return content.textContent.replaceAll('\n', ' ').replaceAll(LINE_END, '\n');
+}
+
 async function readArticle(html) {
   // Loaded on first use, so that a chat without links does not wait for them.
   const [{ Readability }, { parseHTML }] = await Promise.all([import('@mozilla/readability'), import('linkedom')]);
   // Unlike a browser, this parser adds no body to a page that leaves the tag out.
-  const { document } = parseHTML(/<html[\s>]/i.test(html) && /<body[\s>]/i.test(html) ? html : `<html><body>${html}</body></html>`);
+  const { document } = parseHTML(
+    /<html[\s>]/i.test(html) && /<body[\s>]/i.test(html) ? html : `<html><body>${html}</body></html>`,
+  );
   const article =
     totalDepth(document) > MOST_TOTAL_DEPTH
       ? wholePage(document)
       : new Readability(document, { serializer: (element) => element }).parse();
-  article?.content.querySelectorAll(LINE_ENDERS).forEach((element) => element.after('\n'));
-  article?.content.querySelectorAll('td, th').forEach((element) => element.after(' '));
-  return { title: article?.title, text: article?.content.textContent ?? '' };
+  return { title: article?.title, text: article ? shownText(article.content) : '' };
 }
 
 /** The readable `{title, text}` of a page that `guardedFetch` brought. */

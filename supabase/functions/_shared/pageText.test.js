@@ -15,8 +15,8 @@ const page = (content) =>
    ${content}<script>track()</script><footer>Imprint</footer></body></html>`;
 
 test('a page gives its title and its article, a line to a block, without menus or scripts', async () => {
-  const article = `<article><p>${STORY}</p><ul><li>Fish &amp; chips</li><li>Tea</li></ul></article>`;
-  expect(await read(page(article))).toEqual({ title: 'Ferry news', text: `${STORY}\nFish & chips\nTea` });
+  const article = `<article><p>${STORY}</p><ul><li>Fish &amp;\r\nchips</li><li>Tea</li></ul><pre>a\nb</pre></article>`;
+  expect(await read(page(article))).toEqual({ title: 'Ferry news', text: `${STORY}\nFish & chips\nTea\na\nb` });
 });
 
 test('a page too deeply nested to search for an article is read whole', async () => {
