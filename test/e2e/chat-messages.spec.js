@@ -71,8 +71,8 @@ test('a thread is renamed and deleted', async ({ app, member }) => {
   await button(app, 'Rename').click();
   await field(app, 'Title').fill('a'.repeat(81));
   await expect(app.getByRole('alert')).toHaveText('Use at most 80 characters.');
-  await inspect(app, 'thread-rename');
   await field(app, 'Title').fill('Kyoto plans');
+  await inspect(app, 'thread-rename');
   await button(app, 'Save').click();
   await expect(heading(app, 'Kyoto plans')).toBeVisible();
   await field(app, 'Message').fill('An unsent draft');

@@ -28,3 +28,9 @@ export const ARRANGEMENT = {
     series: [{ name: 'Euros', values: [840, 1150.5] }],
   },
 };
+
+/** About so many `tokens` of Markdown, at four characters each. */
+export function longAnswer(tokens) {
+  const section = `${RICH_ANSWER}\n\n${'Interest that is left alone earns interest of its own, year after year. '.repeat(6)}\n\n`;
+  return section.repeat(Math.round((tokens * 4) / section.length)).match(/[^]{1,4}/g);
+}

@@ -5,6 +5,7 @@ export const finished = (page) => expect(page.locator('[aria-busy=true]')).toHav
 /** Holds something down until its menu opens, and chooses from that. */
 export async function holdAndChoose(target, action) {
   const page = target.page();
+  await expect(button(page, 'Close')).toHaveCount(0);
   await target.hover();
   await page.mouse.down();
   await expect(button(sheet(page), action)).toBeVisible();

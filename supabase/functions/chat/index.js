@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { eventStream, serve } from '../_shared/http.js';
+import { serve } from '../_shared/http.js';
 import { messageText, SEARCH_MODES } from '../_shared/rules/chat.js';
-import { answerTurn } from './answer.js';
-import { beginTurn, recordAnswer } from './turn.js';
+import { streamTurn } from './answer.js';
 
 const schema = z.object({
   threadId: z.guid(),
@@ -18,12 +17,4 @@ const schema = z.object({
   fileId: z.guid().nullish(),
 });
 
-serve({ schema }, async ({ member, body }) => {
-  const { answerId, turn, ...context } = await beginTurn(member, body);
-  return eventStream(async (send) => {
-    send('start', { answerId, turn });
-    await recordAnswer(answerId, send, (emit, signal) =>
-      answerTurn({ ...context, member, mode: body.searchMode, emit, signal }),
-    );
-  });
-});
+serve({ schema }, ({ member, body }) => streamTurn(member, body));

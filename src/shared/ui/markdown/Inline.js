@@ -7,10 +7,10 @@ import { Formula } from './Formula';
 
 export const SourcesContext = createContext([]);
 
-function Link({ href, underline = true, children }) {
+function Link({ href, children }) {
   if (!webAddress(href)) return children;
   return (
-    <Span role="link" tone="cyan" className={underline ? 'underline' : ''} onPress={() => openPage(href)}>
+    <Span role="link" tone="cyan" className="underline" onPress={() => openPage(href)}>
       {children}
     </Span>
   );
@@ -20,7 +20,7 @@ function Link({ href, underline = true, children }) {
 function Citation({ token }) {
   const sources = useContext(SourcesContext);
   return [...token.raw.matchAll(/\D+(\d+)\]?/g)].map(([piece, number], index) => (
-    <Link key={index} href={sources[number - 1]?.url} underline={false}>
+    <Link key={index} href={sources[number - 1]?.url}>
       {piece}
     </Link>
   ));

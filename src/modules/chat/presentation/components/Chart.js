@@ -19,7 +19,7 @@ export function Chart({ chart: { kind, title, labels, series: plain } }) {
     <Card role="figure" aria-label={title}>
       <Text weight="semibold">{title}</Text>
       {plot !== null && (
-        <View className="min-h-52 overflow-hidden" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View className="min-h-48 overflow-hidden" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
           {plot && width > 0 && <plot.Plot kind={kind} labels={labels} series={series} width={width} />}
         </View>
       )}

@@ -44,7 +44,9 @@ function Bars({ series, slot, ...axis }) {
       spacing: index === series.length - 1 ? gap : 0,
     })),
   );
-  return <BarChart {...axis} data={data} barWidth={barWidth} initialSpacing={gap / 2} barBorderRadius={3} />;
+  // In a browser the library applies `initialSpacing` twice, so an unseen bar makes that room.
+  const lead = { value: 0, barWidth: gap / 2, spacing: 0, frontColor: colors.transparent };
+  return <BarChart {...axis} data={[lead, ...data]} barWidth={barWidth} initialSpacing={0} barBorderRadius={3} />;
 }
 
 function Lines({ series, slot, ...axis }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { SEARCH_MODES } from '#rules/chat';
-import { ChipChoice, Composer, ErrorNotice, Footer, Notice } from '@/shared/ui';
+import { Composer, ErrorNotice, Footer, Notice } from '@/shared/ui';
 import { starterNamed } from '../../domain/starters';
 import { AttachButton, Attached } from './Attachments';
+import { SearchModes } from './SearchModes';
 
 export function ThreadComposer({ params, agent, agentRemoved, composer, turns: { stop, stopError } }) {
   const { t } = useTranslation();
@@ -17,13 +17,7 @@ export function ThreadComposer({ params, agent, agentRemoved, composer, turns: {
         <>
           <ErrorNotice error={composer.error} onRetry={composer.retry} />
           <ErrorNotice error={stopError} onRetry={stop} />
-          <ChipChoice
-            rail
-            label={t('chat.search')}
-            options={SEARCH_MODES.map((value) => ({ value, label: t(`chat.modes.${value}.label`) }))}
-            value={searchMode}
-            onChange={(value) => composer.choose({ searchMode: value })}
-          />
+          <SearchModes value={searchMode} onChange={(value) => composer.choose({ searchMode: value })} />
         </>
       )}
       <Composer

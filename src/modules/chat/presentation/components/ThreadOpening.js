@@ -4,6 +4,7 @@ import { Bubble, Chip, ChipRow, EmptyState, ScrollBody } from '@/shared/ui';
 /** A thread in which nothing has been said yet. */
 export function ThreadOpening({ agent, composer }) {
   const { t } = useTranslation();
+  const words = composer.fileId ? 'chat.blankWithFile' : 'chat.blank';
   return (
     <ScrollBody>
       {agent?.opener ? (
@@ -11,8 +12,8 @@ export function ThreadOpening({ agent, composer }) {
       ) : (
         <EmptyState
           icon="chatbubbles-outline"
-          title={agent?.name ?? t('chat.blankTitle')}
-          text={agent?.tagline || t('chat.blankText')}
+          title={agent?.name ?? t(`${words}.title`)}
+          text={agent?.tagline || t(`${words}.text`)}
         />
       )}
       <ChipRow>

@@ -6,7 +6,7 @@ import { Answer } from './Answer';
 import { MoreButton } from './MoreButton';
 import { Picture } from './Picture';
 
-const PHOTO_SIZE = { width: 200, aspectRatio: 1 };
+const PHOTO_SIZE = { width: 200, aspectRatio: 1, alignSelf: 'center' };
 
 function Question({ question, onMenu }) {
   const { t } = useTranslation();
