@@ -18,7 +18,7 @@ return (
 create table public.decks (
   id uuid primary key,
   user_id uuid not null references public.users on delete cascade,
-  source_file_id uuid,
+  source_file_id uuid references public.file_assets on delete set null,
   audience text not null default '' check (char_length(audience) <= 100),
   occasion text not null default 'report'
     check (occasion in ('report', 'launch', 'pitch', 'lesson', 'conference', 'celebration')),
