@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { DECK_LIMITS } from '#rules/deck';
+import { siteOf } from '#rules/links';
+import { useOnline } from '@/shared/hooks/useOnline';
+import { openPage } from '@/shared/lib/links';
+import { ActionRow, Card, Chip, ChipRow, ErrorNotice, Field, Working } from '@/shared/ui';
+import { usePictureSource, usePictureSwap } from '../../hooks/usePicture';
+
+const WAYS = [
+  { way: 'search', icon: 'search', accent: 'cyan', described: true },
+  { way: 'generate', icon: 'sparkles', accent: 'violet', described: true },
+  { way: 'remove', icon: 'close' },
+];
+
+export function PicturePanel({ deck, slide }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { scene, setScene, problem, swapping, swap } = usePictureSwap(deck, slide);
+  const picture = deck.pictures[slide.id];
+  const loading = usePictureSource(picture?.key);
+  const source = picture?.source?.url;
+  return (
+    <Card>
+      <Field
+        multiline
+        label={t('slides.picture')}
+        value={scene}
+        onChangeText={setScene}
+        limits={DECK_LIMITS.scene}
+        problem={problem}
+      />
+      <ChipRow>
+        {WAYS.map(({ way, described, ...look }) => (
+          <Chip
+            key={way}
+            {...look}
+            label={t(`slides.ways.${way}`)}
+            disabled={!online || swapping.busy || (described ? Boolean(problem) : !picture)}
+            onPress={() => swap(way)}
+          />
+        ))}
+      </ChipRow>
+      {swapping.busy && <Working label={t('slides.swapping')} />}
+      <ErrorNotice error={swapping.error} onRetry={swapping.retry} />
+      <ErrorNotice error={loading.error} onRetry={loading.retry} />
+      {source && (
+        <ActionRow
+          role="link"
+          icon="open-outline"
+          label={t('slides.source')}
+          value={siteOf(source)}
+          onPress={() => openPage(source)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { DeckScreen } from './DeckScreen';
+export { NewDeckScreen } from './NewDeckScreen';
