@@ -1,4 +1,4 @@
--- Slide decks. The member owns the outline and the choice of template; the server owns the pictures and the status.
+-- Slide decks. A member edits the outline directly; everything else is written by the functions.
 
 -- An outline is a list of `{id, title, bullets, scene}` in their order. `scene` describes a picture that would suit.
 create function private.outline_fits(slides jsonb) returns boolean
@@ -44,7 +44,7 @@ create index decks_by_file on public.decks (source_file_id) where source_file_id
 alter table public.decks enable row level security;
 create policy "A deck is its member's" on public.decks to authenticated using (user_id = (select auth.uid()));
 revoke all on public.decks from anon, authenticated;
-grant select, delete, update (slides, template_id) on public.decks to authenticated;
+grant select, delete, update (slides) on public.decks to authenticated;
 grant all on public.decks to service_role;
 
 create trigger drop_job after delete on public.decks for each row execute function private.drop_job();

@@ -7,5 +7,7 @@ const slide = (number) => ({
 });
 
 export default ({ response_format: { json_schema: asked } }) => ({
-  slides: Array.from({ length: asked.schema.properties.slides.minItems }, (_, index) => (index ? slide(index + 1) : COVER)),
+  slides: Array.from({ length: asked.schema.properties.slides.minItems }, (_, index) =>
+    index ? slide(index + 1) : COVER,
+  ),
 });

@@ -6,12 +6,16 @@ export const EMPTY_BRIEF = { step: 'topic', request: '', pages: '10', audience: 
 
 const SMALL_WORDS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
-const WORDS = { ...Object.fromEntries(SMALL_WORDS.split(' ').map((word, at) => [word, at + 1])), twenty: 20, thirty: 30 };
+const WORDS = {
+  ...Object.fromEntries(SMALL_WORDS.split(' ').map((word, at) => [word, at + 1])),
+  twenty: 20,
+  thirty: 30,
+};
 const CHINESE_DIGITS = '一二三四五六七八九';
 
 const WORD = `(?:${Object.keys(WORDS).join('|')})`;
 const NAMED_COUNT = new RegExp(
-  `(第 ?)?(\\d[\\d.,]*|\\b${WORD}(?:-${WORD})?|[${CHINESE_DIGITS}十]+)[ -]?(?:(?:page|slide)s?\\b|[页頁]|[张張](?:幻|投影| ?ppt))`,
+  `(第 ?)?(\\d+(?:,\\d{3}|\\.\\d+)?|\\b${WORD}(?:-${WORD})?|[${CHINESE_DIGITS}十]+)[ -]?(?:(?:page|slide)s?\\b|[页頁]|[张張](?:幻|投影| ?ppt))`,
   'g',
 );
 
@@ -26,7 +30,10 @@ function numberOf(text) {
  * that a deck can have. A lone one past the limits is returned too, so that the form says why it cannot be had.
  */
 export function pagesNamedIn(request) {
-  const plain = request.normalize('NFKC').toLowerCase().replace(/\btwenty /g, 'twenty-');
+  const plain = request
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\btwenty /g, 'twenty-');
   const counts = [...plain.matchAll(NAMED_COUNT)].filter(([, ordinal]) => !ordinal).map((match) => numberOf(match[2]));
   return counts.findLast((count) => pageCount.safeParse(count).success) ?? counts.findLast((count) => count > 2);
 }

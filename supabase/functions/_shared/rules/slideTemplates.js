@@ -15,7 +15,11 @@ const [NAVY, STEEL, GOLD] = ['#0F2747', '#1F416E', '#E3B04B'];
 const SPINE = [rect(NAVY, 0, 0, 18, 540), rect(GOLD, 0, 0, 18, 160)];
 
 const [NIGHT, DUSK, HAZE, LIME] = ['#0E0E14', '#181824', '#26263A', '#C6F432'];
-const beam = (x, y, radius) => [disc(DUSK, x, y, radius), disc(HAZE, x, y, radius * 0.66), disc(LIME, x, y, radius / 3)];
+const beam = (x, y, radius) => [
+  disc(DUSK, x, y, radius),
+  disc(HAZE, x, y, radius * 0.66),
+  disc(LIME, x, y, radius / 3),
+];
 
 const [PAPER, SOOT, BRICK] = ['#F7F2E8', '#26211C', '#B23A26'];
 const RULES = [rect(SOOT, 64, 30, 832, 3), rect(SOOT, 64, 494, 832, 1)];
@@ -120,7 +124,11 @@ export const SLIDE_TEMPLATES = {
     },
     content: {
       colors: { ground: '#FFF9F0', ink: PLUM, soft: '#3B2F52', accent: CORAL },
-      pictured: { column: [64, 500], frame: [600, 64, 296, 396], shapes: [...SPRINKLES, rect(LEMON, 614, 78, 296, 396)] },
+      pictured: {
+        column: [64, 500],
+        frame: [600, 64, 296, 396],
+        shapes: [...SPRINKLES, rect(LEMON, 614, 78, 296, 396)],
+      },
       plain: { column: [64, 750], shapes: [...SPRINKLES, disc(LEMON, 886, 446, 42), disc(CORAL, 914, 370, 16)] },
     },
   },

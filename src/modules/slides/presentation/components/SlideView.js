@@ -32,7 +32,9 @@ const down = (points) => `${(points / SLIDE.height) * 100}%`;
 function Picture({ objectKey, box: [x, y, width, height] }) {
   const { source, onError } = usePictureSource(objectKey);
   const frame = { position: 'absolute', left: across(x), top: down(y), width: across(width), height: down(height) };
-  return <Image source={source} onError={onError} accessibilityLabel="" style={[frame, { backgroundColor: colors.edge }]} />;
+  return (
+    <Image source={source} onError={onError} accessibilityLabel="" style={[frame, { backgroundColor: colors.edge }]} />
+  );
 }
 
 /** One slide of a deck, as wide as its parent and as it will be exported. */

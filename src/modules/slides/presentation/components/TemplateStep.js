@@ -61,7 +61,14 @@ export function TemplateStep({ deck, goTo }) {
       <ScrollBody>
         <View role="radiogroup" aria-label={t('slides.steps.template')} className="gap-3">
           {templates.map(({ id, suggested }) => (
-            <TemplateTile key={id} deck={deck} id={id} suggested={suggested} chosen={id === chosen} onPress={() => choose(id)} />
+            <TemplateTile
+              key={id}
+              deck={deck}
+              id={id}
+              suggested={suggested}
+              chosen={id === chosen}
+              onPress={() => choose(id)}
+            />
           ))}
         </View>
       </ScrollBody>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/shared/ui';
-import { DeckAbsent } from '../components/DeckAbsent';
+import { Absent, Screen } from '@/shared/ui';
 import { OutlineStep } from '../components/outline/OutlineStep';
 import { PreviewStep } from '../components/preview/PreviewStep';
 import { StepBar } from '../components/Steps';
@@ -21,7 +20,7 @@ export function DeckScreen({ route }) {
           <Step key={query.data.id} deck={query.data} goTo={goTo} />
         </>
       ) : (
-        <DeckAbsent query={query} />
+        <Absent query={query} />
       )}
     </Screen>
   );

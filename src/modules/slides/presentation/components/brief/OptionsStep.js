@@ -61,7 +61,13 @@ export function OptionsStep({ brief, problems, change, goTo, writing }) {
         {brief.fileId && <FileChip fileId={brief.fileId} />}
         <OptionFields brief={brief} problems={problems} change={change} />
       </ScrollBody>
-      <StepFooter label={t('slides.write')} icon="sparkles" disabled={blocked} onPress={writing.run} onPrevious={toTopic}>
+      <StepFooter
+        label={t('slides.write')}
+        icon="sparkles"
+        disabled={blocked}
+        onPress={writing.run}
+        onPrevious={toTopic}
+      >
         <ErrorNotice error={writing.error} onRetry={!blocked && writing.run} />
       </StepFooter>
     </>

@@ -12,7 +12,11 @@ function SlideSummary({ slide, name, onOpen }) {
   const { t } = useTranslation();
   const title = slide.title.trim() || t('slides.untitled');
   return (
-    <Touch aria-label={t('slides.edit', { name, title })} onPress={() => onOpen(slide.id)} className="flex-1 justify-center py-2">
+    <Touch
+      aria-label={t('slides.edit', { name, title })}
+      onPress={() => onOpen(slide.id)}
+      className="flex-1 justify-center py-2"
+    >
       <Text weight="semibold" numberOfLines={2}>
         {title}
       </Text>
@@ -51,7 +55,9 @@ export function OutlineStep({ deck, goTo }) {
         <Button kind="quiet" icon="add" label={t('slides.addSlide')} disabled={!outline.mayAdd} onPress={outline.add} />
       </Animated.ScrollView>
       <StepFooter label={t('slides.next')} busy={saving.busy} onPress={outline.finish}>
-        {undoRemoval && <Notice text={t('slides.deleted')} action={{ label: t('slides.undo'), onPress: undoRemoval }} />}
+        {undoRemoval && (
+          <Notice text={t('slides.deleted')} action={{ label: t('slides.undo'), onPress: undoRemoval }} />
+        )}
         <ErrorNotice error={saving.error} onRetry={outline.finish} />
       </StepFooter>
       {outline.opened && <SlideSheet outline={outline} />}

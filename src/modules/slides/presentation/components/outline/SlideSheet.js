@@ -18,7 +18,15 @@ function BulletField({ bullet, name, onChangeText, onRemove }) {
         onChangeText={onChangeText}
         invalid={Boolean(problem)}
         className="pr-0"
-        end={<IconButton icon="close" size={18} tone="faint" label={t('slides.deleteNamed', { name })} onPress={onRemove} />}
+        end={
+          <IconButton
+            icon="close"
+            size={18}
+            tone="faint"
+            label={t('slides.deleteNamed', { name })}
+            onPress={onRemove}
+          />
+        }
       />
       <Problem problem={problem} limits={DECK_LIMITS.bullet} />
     </View>
@@ -74,7 +82,13 @@ export function SlideSheet({ outline: { slides, opened, open, change, mayRemove,
       />
       <Bullets bullets={opened.bullets} onChange={(bullets) => change({ bullets })} />
       <View className="flex-row gap-2 pt-2">
-        <Button kind="danger" label={t('slides.deleteSlide')} disabled={!mayRemove} onPress={remove} className="shrink" />
+        <Button
+          kind="danger"
+          label={t('slides.deleteSlide')}
+          disabled={!mayRemove}
+          onPress={remove}
+          className="shrink"
+        />
         <Button label={t('slides.done')} onPress={close} className="grow" />
       </View>
       {!mayRemove && (
