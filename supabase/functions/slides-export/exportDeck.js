@@ -6,18 +6,18 @@ import { readObject } from '../_shared/storage.js';
 // Loaded on demand, so that an export pays only for its own format's libraries.
 const WRITERS = { pptx: () => import('./pptx.js'), pdf: () => import('./pdf.js') };
 
-const withPictureBytes = async ({ picture, ...layout }) => ({
-  ...layout,
-  picture: picture && { ...picture, bytes: await readObject(DECK_BUCKET, picture.key) },
-});
-
 /**
  * Stores a deck as a file, in place of its last export in that format, and returns its `{key}`.
  * If the file would lack characters, it returns `{unprintable: {page, characters}}` instead.
  */
 export async function exportDeck(deck, format) {
-  const [{ write }, ...layouts] = await Promise.all([WRITERS[format](), ...layOutDeck(deck).map(withPictureBytes)]);
-  const { bytes, unprintable } = await write(layouts, layouts[0].texts.title?.paragraphs[0] ?? '');
+  const { write } = await WRITERS[format]();
+  const layouts = layOutDeck(deck);
+  const { bytes, unprintable } = await write(layouts, {
+    title: layouts[0].texts.title?.paragraphs[0] ?? '',
+    // Read as each is drawn: fetching all at once holds several copies of every picture.
+    readPicture: ({ key }) => readObject(DECK_BUCKET, key),
+  });
   if (unprintable) return { unprintable };
   return { key: await storeDeckFile(deck, `slides.${format}`, { bytes, type: EXPORT_TYPES[format] }) };
 }

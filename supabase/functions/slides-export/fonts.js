@@ -1,41 +1,40 @@
-// The PDF's fonts: Inter (© The Inter Project Authors) and Noto Sans SC (© Adobe), both under the SIL Open Font
-// License 1.1. Their packages hold each as slices by range of characters, which keeps the function's bundle small.
-import { readFile } from 'node:fs/promises';
-import latinRanges from '@fontsource-variable/inter/unicode.json' with { type: 'json' };
-import chineseRanges from '@fontsource-variable/noto-sans-sc/unicode.json' with { type: 'json' };
+// The PDF's fonts: Inter (© The Inter Project Authors) and Source Han Sans (© Adobe), both under the SIL Open Font
+// License 1.1. A function's bundle holds the whole of each package that it imports from, so these are small ones.
+import { readFileSync } from 'node:fs';
+import '@expo-google-fonts/inter/package.json' with { type: 'json' };
+import sourceHanSans from '@librescore/fonts';
 import { create } from 'fontkit';
-import subsetFont from 'subset-font';
+import { embedFont } from './embedFont.js';
 
-/** A family's slices, from its list of ranges and the address of that list. The commonest characters come first. */
-const slicesOf = (family, list, address) =>
-  Object.entries(list)
-    .reverse()
-    .map(([name, ranges]) => ({
-      ranges,
-      file: new URL(`files/${family}-${name.replace(/[[\]]/g, '')}-wght-normal.woff2`, address),
-    }));
+const inter = (weight) => new URL(import.meta.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
 
-const SLICES = [
-  ...slicesOf('inter', latinRanges, import.meta.resolve('@fontsource-variable/inter/unicode.json')),
-  ...slicesOf('noto-sans-sc', chineseRanges, import.meta.resolve('@fontsource-variable/noto-sans-sc/unicode.json')),
+// A character is set in the first of these that has it. A file that serves both weights is thickened for bold.
+const FONTS = [
+  { file: inter('400Regular'), weights: ['regular'] },
+  { file: inter('700Bold'), weights: ['bold'] },
+  { file: sourceHanSans.CN, weights: ['regular', 'bold'] },
+  { file: sourceHanSans.KR, weights: ['regular', 'bold'] },
 ];
 
-/** A CSS `unicode-range`, such as `U+20-7e,U+a9`, as a pattern. */
-const patternOf = (ranges) => new RegExp(`[${ranges.replace(/,?(?:U\+)?([\da-f]+)/gi, '\\u{$1}')}]`, 'gu');
+/**
+ * Embeds the fonts that the sets of characters `{regular, bold}` need. Returns a map for each weight, from a character
+ * to its `{font, code, thickened}`. One that no font has is left out.
+ */
+export function embedFonts(pdf, wanted) {
+  const glyphs = { regular: new Map(), bold: new Map() };
+  for (const { file, weights } of FONTS) {
+    const lacking = (weight) => [...wanted[weight]].filter((char) => !glyphs[weight].has(char));
+    const chars = [...new Set(weights.flatMap(lacking))];
+    if (chars.length === 0) continue;
 
-/** A map from each of some characters to a font of that weight which draws it. One that no font has is left out. */
-export async function fontsFor(chars, weight) {
-  const fonts = new Map();
-  const lacking = new Set(chars);
-  for (const { ranges, file } of SLICES) {
-    const wanted = lacking.size > 0 && [...lacking].join('').match(patternOf(ranges));
-    if (!wanted) continue;
-    const options = { targetFormat: 'sfnt', variationAxes: { wght: weight }, dropTables: ['GSUB'] };
-    const font = create(await subsetFont(await readFile(file), wanted.join(''), options));
-    // A slice's ranges promise more than it holds, and it may be left with only the glyph for "missing".
-    for (const char of font.numGlyphs > 1 ? wanted : []) {
-      if (font.hasGlyphForCodePoint(char.codePointAt(0)) && lacking.delete(char)) fonts.set(char, font);
+    const source = create(readFileSync(file));
+    const held = (char) => source.hasGlyphForCodePoint(char.codePointAt(0));
+    const { object: font, codes } = embedFont(pdf, source, chars.filter(held));
+    for (const weight of weights) {
+      const thickened = weight !== weights[0];
+      for (const char of lacking(weight).filter(held))
+        glyphs[weight].set(char, { font, code: codes.get(char), thickened });
     }
   }
-  return fonts;
+  return glyphs;
 }

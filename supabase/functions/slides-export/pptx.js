@@ -46,7 +46,7 @@ const masterOf = (layout, title) => ({
   ],
 });
 
-function addPicture(slide, { box, bytes, width, height }, altText) {
+function addPicture(slide, { box, width, height }, bytes, altText) {
   const { x, y, ...frame } = place(box);
   slide.addImage({
     data: `image/jpeg;base64,${Buffer.from(bytes).toString('base64')}`,
@@ -59,10 +59,10 @@ function addPicture(slide, { box, bytes, width, height }, altText) {
   });
 }
 
-function fillSlide(slide, layout) {
+async function fillSlide(slide, layout, readPicture) {
   const { texts, picture } = layout;
   for (const name of placeholdersOf(layout)) slide.addText(paragraphsOf(texts[name]), { placeholder: name });
-  if (picture) addPicture(slide, picture, texts.title?.paragraphs[0]);
+  if (picture) addPicture(slide, picture, await readPicture(picture), texts.title?.paragraphs[0]);
   if (texts.number) slide.slideNumber = textOptions(texts.number);
   if (texts.credit) {
     slide.addText(paragraphsOf(texts.credit), textOptions(texts.credit));
@@ -70,7 +70,7 @@ function fillSlide(slide, layout) {
   }
 }
 
-export async function write(layouts, title) {
+export async function write(layouts, { title, readPicture }) {
   const presentation = Object.assign(new Presentation(), {
     title,
     subject: '',
@@ -84,7 +84,7 @@ export async function write(layouts, title) {
     const masterName = [layout.form, ...placeholdersOf(layout)].join(', ');
     if (!masters.has(masterName)) presentation.defineSlideMaster(masterOf(layout, masterName));
     masters.add(masterName);
-    fillSlide(presentation.addSlide({ masterName }), layout);
+    await fillSlide(presentation.addSlide({ masterName }), layout, readPicture);
   }
   return { bytes: await presentation.write({ outputType: 'uint8array' }) };
 }
