@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Absent, Screen } from '@/shared/ui';
+import { Screen } from '@/shared/ui';
+import { Absent } from '@/shared/ui/Absent';
 import { OutlineStep } from '../components/outline/OutlineStep';
 import { PreviewStep } from '../components/preview/PreviewStep';
 import { StepBar } from '../components/Steps';
