@@ -66,7 +66,9 @@ export function ReorderList({ items, onChange, nameOf, renderItem, scrollableRef
         rowGap={8}
         overDrag="vertical"
         activeItemScale={1.02}
+        // A touch on a handle is always a drag, however quickly it moves off.
         dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         scrollableRef={scrollableRef}
       />

@@ -3,14 +3,10 @@ import { DECK_LIMITS } from '#rules/deck';
 import { siteOf } from '#rules/links';
 import { useOnline } from '@/shared/hooks/useOnline';
 import { openPage } from '@/shared/lib/links';
-import { ActionRow, Card, Chip, ChipRow, ErrorNotice, Field, Working } from '@/shared/ui';
+import { ActionRow, Card, Chip, ChipRow, ErrorNotice, Field, IconButton, Working } from '@/shared/ui';
 import { usePictureSource, usePictureSwap } from '../../hooks/usePicture';
 
-const WAYS = [
-  { way: 'search', icon: 'search', accent: 'cyan', described: true },
-  { way: 'generate', icon: 'sparkles', accent: 'violet', described: true },
-  { way: 'remove', icon: 'close' },
-];
+const WAYS = { search: { icon: 'search', accent: 'cyan' }, generate: { icon: 'sparkles', accent: 'violet' } };
 
 export function PicturePanel({ deck, slide }) {
   const { t } = useTranslation();
@@ -19,6 +15,8 @@ export function PicturePanel({ deck, slide }) {
   const picture = deck.pictures[slide.id];
   const loading = usePictureSource(picture?.key);
   const source = picture?.source?.url;
+  const blocked = !online || swapping.busy;
+  const remove = () => swap('remove');
   return (
     <Card>
       <Field
@@ -30,15 +28,26 @@ export function PicturePanel({ deck, slide }) {
         problem={problem}
       />
       <ChipRow>
-        {WAYS.map(({ way, described, ...look }) => (
+        {Object.entries(WAYS).map(([way, look]) => (
           <Chip
             key={way}
             {...look}
             label={t(`slides.ways.${way}`)}
-            disabled={!online || swapping.busy || (described ? Boolean(problem) : !picture)}
+            disabled={blocked || Boolean(problem)}
             onPress={() => swap(way)}
           />
         ))}
+        {picture && (
+          <IconButton
+            icon="trash-outline"
+            size={20}
+            tone="soft"
+            label={t('slides.ways.remove')}
+            disabled={blocked}
+            onPress={remove}
+            className="ml-auto"
+          />
+        )}
       </ChipRow>
       {swapping.busy && <Working label={t('slides.swapping')} />}
       <ErrorNotice error={swapping.error} onRetry={swapping.retry} />
