@@ -6,8 +6,11 @@ import { setting } from './settings.js';
 export const putObject = (bucket, key, { bytes, type }) =>
   dataOf(backend.storage.from(bucket).upload(key, bytes, { contentType: type, upsert: true }));
 
-export const readObject = async (bucket, key) =>
-  new Uint8Array(await (await dataOf(backend.storage.from(bucket).download(key))).arrayBuffer());
+export async function readObject(bucket, key) {
+  // The SDK's default, a Blob, costs two more copies.
+  const stream = await dataOf(backend.storage.from(bucket).download(key).asStream());
+  return new Uint8Array(await new Response(stream).arrayBuffer());
+}
 
 /** Stores bytes under a new id in a member's folder, and returns that `{id, key}`. */
 export async function storeObject(bucket, member, content) {
