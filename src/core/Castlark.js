@@ -1,9 +1,9 @@
 import './i18n';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BillingContext } from '@/shared/hooks/useBilling';
+import { KeyboardProvider } from '@/shared/lib/keyboard';
 import { missingSettings } from '@/shared/lib/settings';
 import { ToastHost } from '@/shared/ui';
 import { AccountScope } from './AccountScope';

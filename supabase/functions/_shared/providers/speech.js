@@ -28,6 +28,10 @@ export async function transcribe({ bytes, extension, seconds }, signal) {
 
   const within = (time) => Math.min(Math.max(time, 0), seconds);
   return (data.segments?.length ? data.segments : [{ start: 0, end: seconds, text: data.text }])
-    .map(({ start, end, text }) => ({ start: within(start), end: within(Math.max(start, end)), text: oneLine(storable(text)) }))
+    .map(({ start, end, text }) => ({
+      start: within(start),
+      end: within(Math.max(start, end)),
+      text: oneLine(storable(text)),
+    }))
     .filter(({ text }) => text);
 }

@@ -56,7 +56,9 @@ export async function readPdf(bytes, first = 0) {
     engine.pdfium.HEAPU8.set(bytes, address);
     const document = engine.FPDF_LoadMemDocument(address, bytes.length, '');
     if (!document) {
-      throw new Failure([WRONG_PASSWORD, UNKNOWN_LOCK].includes(engine.FPDF_GetLastError()) ? 'file_locked' : 'file_corrupt');
+      throw new Failure(
+        [WRONG_PASSWORD, UNKNOWN_LOCK].includes(engine.FPDF_GetLastError()) ? 'file_locked' : 'file_corrupt',
+      );
     }
     try {
       return readPages(engine, document, first);

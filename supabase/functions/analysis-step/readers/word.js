@@ -22,11 +22,19 @@ async function readDoc(bytes) {
   const { default: WordExtractor } = await import('word-extractor');
   const document = await new WordExtractor().extract(bytes);
   const options = { filterUnicode: false, includeHeadersAndFooters: false };
-  return [document.getBody(options), document.getTextboxes(options), document.getEndnotes(options), document.getFootnotes(options)];
+  return [
+    document.getBody(options),
+    document.getTextboxes(options),
+    document.getEndnotes(options),
+    document.getFootnotes(options),
+  ];
 }
 
 /** The text of a .docx or a .doc, whichever its name says. A locked .docx comes in the wrapping of a .doc. */
 export async function readWord(bytes) {
   const texts = await orCorrupt(() => (bytes.toString('latin1', 0, 2) === 'PK' ? readDocx(bytes) : readDoc(bytes)));
-  return texts.map((text) => text.trim()).filter(Boolean).join('\n\n');
+  return texts
+    .map((text) => text.trim())
+    .filter(Boolean)
+    .join('\n\n');
 }
