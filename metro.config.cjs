@@ -10,17 +10,11 @@ config.cacheVersion = Object.entries(process.env)
   .sort()
   .join();
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/](backend|web|results)[\\/]/].flat();
-// jschardet's default build needs Node's zlib, so phones take its browser build too.
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
-    name,
-    platform,
-  );
-
-// APP_ENTRY names a file to bundle in place of index.js.
 config.resolver.resolveRequest = (context, name, platform) => {
-  const found = context.resolveRequest(context, name, platform);
+  // jschardet's default build needs Node's zlib, so phones take its browser build too.
+  const conditions = name === 'jschardet' && { unstable_conditionNames: ['browser'] };
+  const found = context.resolveRequest({ ...context, ...conditions }, name, platform);
+  // APP_ENTRY names a file to bundle in place of index.js.
   const isEntry = found.filePath === path.join(__dirname, 'index.js');
   return isEntry ? { ...found, filePath: path.join(__dirname, process.env.APP_ENTRY || 'index.js') } : found;
 };

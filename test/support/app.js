@@ -29,6 +29,7 @@ export const test = base.extend({
     await Promise.all(contexts.map((context) => context.close()));
     expect(errors).toEqual([]);
   },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   member: async ({}, provide) => provide(await newMember()),
   app: async ({ device, member }, provide) => provide(await device(member)),
 });

@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
-import i18next, { use as addPlugin } from 'i18next';
+import { use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import en from './locales/en.json';
 

@@ -16,7 +16,7 @@ export function SearchModes({ value, onChange }) {
       <Icon name="globe-outline" tone={value === 'off' ? 'faint' : 'cyan'} />
       {SEARCH_MODES.map((mode) => {
         const chosen = mode === value;
-        const { rest, ink, chosen: lit } = accents[chosen && mode !== 'off' ? 'cyan' : 'plain'];
+        const { rest, ink, chosen: lit } = chosen && mode !== 'off' ? accents.cyan : accents.plain;
         return (
           <Touch
             key={mode}
