@@ -9,7 +9,7 @@ const SIZES = { '1:1': '1024x1024', '3:4': '768x1024', '16:9': '1024x576' };
 const TYPES = { iVBOR: 'image/png', '/9j/': 'image/jpeg', UklGR: 'image/webp' };
 
 /** Picture servers read a bar, and one tag, in a prompt as commands. */
-export const plainPrompt = (prompt) => prompt.replace(/<\/?sd_cpp_extra_args>|\|/gi, ' ');
+const plainPrompt = (prompt) => prompt.replace(/<\/?sd_cpp_extra_args>|\|/gi, ' ');
 
 /** Makes one picture: `{base64, bytes, type}`. Screen the request first. */
 export async function generateImage({ prompt, ratio = '1:1', signal }) {

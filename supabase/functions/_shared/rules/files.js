@@ -11,7 +11,7 @@ export const PART_TYPE = 'application/octet-stream';
 export const MOST_DOCUMENT_BYTES = 25 * MB;
 export const MOST_MEDIA_BYTES = 500 * MB;
 export const MOST_MEDIA_SECONDS = 3 * 3600;
-export const MOST_DOCUMENT_CHARS = 1_000_000;
+const MOST_DOCUMENT_CHARS = 1_000_000;
 const MOST_NAME_CHARS = 255;
 
 export const LINK_LIMITS = { min: 1, max: 4000 };
