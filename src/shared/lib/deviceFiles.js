@@ -14,20 +14,26 @@ export async function pickFile() {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets) return null;
   const [{ name, uri }] = assets;
+  const picked = new File(uri);
+  const size = assets[0].size ?? picked.size;
   const file = new File(Paths.cache, newId() + (/\.\w+$/.exec(name)?.[0] ?? ''));
-  await new File(uri).copy(file);
+  const copy = () => picked.copy(file, { overwrite: true });
+  let copied;
 
-  async function read(start = 0, end = file.size) {
+  async function read(start = 0, end = size) {
+    // The copy waits for the first read, so that a file over a limit is refused at once. A failed one is made again.
+    copied = copied?.catch(copy) ?? copy();
+    await copied;
     const handle = file.open();
     try {
       handle.offset = start;
-      return handle.readBytes(Math.max(0, Math.min(end, file.size) - start));
+      return handle.readBytes(Math.max(0, Math.min(end, size) - start));
     } finally {
       handle.close();
     }
   }
 
-  return { name, size: file.size, uri: file.uri, read };
+  return { name, size, uri: file.uri, read };
 }
 
 export async function keepFile(place, url) {
