@@ -19,9 +19,11 @@ language sql security definer set search_path = '' as $$
   select public.begin_job(request) - 'error';
 $$;
 
+-- Auth's log of sign-ins holds the e-mail address and outlives the user. It has no index by user, hence the timeout.
 create function public.end_departure(member uuid) returns void
-language sql security definer set search_path = '' as $$
-  delete from auth.users where id = member and id in (select id from private.departures)
+language sql security definer set search_path = '' set statement_timeout = '60s' as $$
+  with gone as (delete from auth.users where id = member and id in (select id from private.departures) returning id)
+  delete from auth.audit_log_entries where payload ->> 'actor_id' = (select id::text from gone)
 $$;
 
 -- A deleted member's token works until it expires. Foreign keys stop new rows; this stops new objects.

@@ -68,11 +68,12 @@ beforeAll(async () => {
 
 afterEach(async () => expect(await rowsNaming(ids)).toEqual(before));
 
+// `_local_admin` belongs to the local emulator, not to the migrations.
 const rpcs = () =>
   inDatabase(
     (sql) => sql`
       select proname as name, coalesce(proargnames[:pronargs], '{}') as parameters
-      from pg_proc where pronamespace = 'public'::regnamespace`,
+      from pg_proc where pronamespace = 'public'::regnamespace and proname <> '_local_admin'`,
   );
 
 test('every table, view, RPC and bucket has a rule', async () => {
@@ -85,14 +86,15 @@ test('every table, view, RPC and bucket has a rule', async () => {
   expect([...buckets]).toEqual(BUCKETS.map((id) => ({ id, public: false })));
 });
 
-test('every table has row-level security, and the private schema is closed', () =>
-  inDatabase(async (sql) => {
-    const open =
-      await sql`select tablename from pg_tables where schemaname in ('public', 'private') and not rowsecurity`;
-    const admitted = await sql`
-      select name from unnest('{anon, authenticated}'::text[]) name where has_schema_privilege(name, 'private', 'usage')`;
-    expect([...open, ...admitted]).toEqual([]);
-  }));
+test('every table has row-level security, and the private schema is closed', async () => {
+  const open = (sql) =>
+    sql`select tablename from pg_tables where schemaname in ('public', 'private') and not rowsecurity`;
+  expect([...(await inDatabase(open))]).toEqual([]);
+  for (const relation of await relationsIn(['private'], { views: true })) {
+    const [schema, name] = relation.split('.');
+    for (const client of [guest, bob.client]) expect((await client.schema(schema).from(name).select()).data).toBeNull();
+  }
+});
 
 test.each(Object.entries(RELATIONS))("nobody else reads or writes a member's %s", async (name, key) => {
   const [row] = await dataOf(service.from(name).select().in(key, ids));
