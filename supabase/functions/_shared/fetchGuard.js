@@ -8,8 +8,11 @@ const MOST_REDIRECTS = 5;
 const TIMEOUT_MS = 15_000;
 const DEFAULT_MAX_BYTES = 2 * 1024 * 1024;
 
+// Deno's default client drops a `host` header.
+let client;
+
 const realNetwork = {
-  fetch: (url, options) => fetch(url, options),
+  fetch: (url, options) => fetch(url, { ...options, client: (client ??= Deno.createHttpClient({ allowHost: true })) }),
   async resolve(host, signal) {
     const found = await Promise.allSettled(['A', 'AAAA'].map((type) => Deno.resolveDns(host, type, { signal })));
     return found.flatMap(({ value }) => value ?? []);
@@ -19,16 +22,31 @@ const realNetwork = {
 
 const isPublic = (address) => ipaddr.process(address).range() === 'unicast';
 
+/** The `{url, ip}` of an address that may be fetched. A host that the settings allow has no `ip`. */
 async function admit(address, network, signal) {
   const url = webAddress(address);
   if (!url || url.username || url.password) throw new Failure('link_refused');
-  if (network.allowedHosts().includes(url.host)) return url;
+  if (network.allowedHosts().includes(url.host)) return { url };
 
   const host = url.hostname.replace(/^\[|\]$/g, '');
   const addresses = ipaddr.isValid(host) ? [host] : await network.resolve(host, signal);
   if (addresses.length === 0) throw new Failure('link_dead');
   if (!addresses.every(isPublic)) throw new Failure('link_refused');
-  return url;
+  return { url, ip: addresses[0] };
+}
+
+/**
+ * A name can lead elsewhere when it is looked up again, so plain HTTP goes to the very address that was checked.
+ * HTTPS needs the name, and no private server has a certificate for it.
+ */
+function request({ url, ip }, network, signal) {
+  const target = new URL(url);
+  const headers = { 'user-agent': 'Castlark' };
+  if (ip && url.protocol === 'http:') {
+    target.hostname = ip.includes(':') ? `[${ip}]` : ip;
+    headers.host = url.host;
+  }
+  return network.fetch(target.href, { redirect: 'manual', signal, headers });
 }
 
 /**
@@ -40,12 +58,8 @@ export async function guardedFetch(address, { maxBytes = DEFAULT_MAX_BYTES, netw
   let next = address;
   try {
     for (let hop = 0; hop <= MOST_REDIRECTS; hop += 1) {
-      const url = await admit(next, network, signal);
-      const response = await network.fetch(url.href, {
-        redirect: 'manual',
-        signal,
-        headers: { 'user-agent': 'Castlark' },
-      });
+      const { url, ip } = await admit(next, network, signal);
+      const response = await request({ url, ip }, network, signal);
       if (response.ok) {
         const contentType = response.headers.get('content-type') ?? '';
         return { url: url.href, contentType, bytes: await readCapped(response, maxBytes) };

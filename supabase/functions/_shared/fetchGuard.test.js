@@ -27,6 +27,17 @@ test('a public page is fetched through its redirects, which the guard follows it
 });
 
 test.each([
+  ['http://a.example:8080/page?q', PUBLIC, `http://${PUBLIC}:8080/page?q`, 'a.example:8080'],
+  ['http://a.example/', '2606:2800::1', 'http://[2606:2800::1]/', 'a.example'],
+  ['https://a.example/', PUBLIC, 'https://a.example/', undefined],
+])('%s, found at %s, is asked for at %s', async (address, ip, target, host) => {
+  const network = networkOf({ hosts: { 'a.example': [ip] } });
+  expect(await guardedFetch(address, { network })).toMatchObject({ url: address });
+  const [[asked, { headers }]] = network.fetch.mock.calls;
+  expect([asked, headers.host]).toEqual([target, host]);
+});
+
+test.each([
   'not a link',
   'ftp://a.example/',
   'https://ann:secret@a.example/',
