@@ -10,6 +10,13 @@ import { tidyStorage } from '@/shared/lib/storage';
 import { isRunning, KINDS } from '../../domain/kinds';
 import { ITEMS_PER_PAGE, listItems, removeItem } from '../../infrastructure/libraryRepository';
 
+/** What the unfiltered list already has of a kind, so that a filter shows at once, and offline too. */
+function alreadyListed(kind) {
+  const all = queryClient.getQueryData(['library', null])?.pages.flat() ?? [];
+  const items = all.filter((item) => item.kind === kind);
+  return items.length > 0 ? { pages: [items], pageParams: [0] } : undefined;
+}
+
 export function useLibrary() {
   const navigation = useNavigation();
   const account = useMember()?.id;
@@ -21,6 +28,7 @@ export function useLibrary() {
     queryKey: ['library', kind],
     ...pagedBy(ITEMS_PER_PAGE, (skip) => listItems(kind, skip)),
     ...polledWhile(({ pages }) => inView && pages.flat().some(isRunning)),
+    initialData: () => alreadyListed(kind),
     enabled: Boolean(account),
     staleTime: 0,
     meta: KEPT_OFFLINE,
