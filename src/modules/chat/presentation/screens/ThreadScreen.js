@@ -30,7 +30,7 @@ export function ThreadScreen({ route: { params = NEW_THREAD }, navigation }) {
   const { thread, agent } = state;
   return (
     <Screen
-      title={agent?.name ?? thread?.agentName ?? thread?.title ?? t('chat.new')}
+      title={agent?.name ?? thread?.agentName ?? thread?.title ?? t(state.turns.loading ? 'chat.tab' : 'chat.new')}
       start={agent && <AgentAvatar agent={agent} size={32} />}
       actions={
         thread && <IconButton icon="ellipsis-horizontal" label={t('chat.options')} onPress={() => menu.open(thread)} />

@@ -8,7 +8,7 @@ export function ToolTile({ tool: { id, route, icon, accent } }) {
   return (
     <Touch
       onPress={() => navigation.navigate(route)}
-      className="min-w-[40%] flex-1 rounded-feature border border-white/10 bg-card p-4"
+      className="min-w-[40%] flex-1 rounded-feature border border-white/10 bg-card py-4 pl-4 pr-2"
     >
       <IconTile name={icon} accent={accent} />
       <Text weight="bold" className="pt-3">

@@ -31,7 +31,7 @@ export function LibraryScreen() {
       ) : (
         <PagedList
           query={items}
-          header={<ChipChoice rail label={t('library.filter')} options={kinds} value={kind} onChange={setKind} />}
+          header={<ChipChoice label={t('library.filter')} options={kinds} value={kind} onChange={setKind} />}
           empty={
             <EmptyState
               icon={KINDS[kind]?.icon ?? 'albums-outline'}
