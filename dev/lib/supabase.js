@@ -1,12 +1,12 @@
 // Drives a local Supabase through its CLI: the Docker stack, or the light emulator that takes `--port`.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createClient } from '@supabase/supabase-js';
 import { parse } from 'smol-toml';
 import WebSocket from 'ws';
 import { run } from './shell.js';
 
-const READY_WITHIN_MS = 300_000;
+const STARTUP_TIMEOUT_MS = 300_000;
 
 export const readConfig = () => parse(readFileSync('supabase/config.toml', 'utf8'));
 
@@ -24,13 +24,19 @@ export function writeEntryShims(workdir) {
   }
 }
 
-async function untilFunctionsAnswer({ url, anonKey }) {
+async function waitForBackend({ url, anonKey }) {
   const client = connect(url, anonKey);
-  const deadline = Date.now() + READY_WITHIN_MS;
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while ((await client.functions.invoke('services')).error) {
-    if (Date.now() > deadline) throw new Error('The Edge Functions did not start. "supabase status" names the log.');
-    await pause(200);
+    if (Date.now() > deadline) {
+      throw new Error(
+        `Edge Functions at ${url} did not respond within ${STARTUP_TIMEOUT_MS} ms. "supabase status" prints the log path.`,
+      );
+    }
+    await sleep(200);
   }
+  // The emulator runs GRANT statements on its first database request, and concurrent first requests conflict.
+  await client.rpc('search_agents').throwOnError();
 }
 
 export async function localSupabase({ workdir, port }) {
@@ -53,9 +59,9 @@ export async function localSupabase({ workdir, port }) {
         dbUrl: status.DB_URL,
         anonKey: status.ANON_KEY,
         serviceKey: status.SERVICE_ROLE_KEY,
-        mailbox: isEmulator ? /codes: (.+)/.exec(await cli('status'))[1] : (status.MAILPIT_URL ?? status.INBUCKET_URL),
+        mailbox: isEmulator ? /codes: (.+)/.exec(await cli('status'))[1] : status.MAILPIT_URL,
       };
-      await untilFunctionsAnswer(backend);
+      await waitForBackend(backend);
       return backend;
     },
   };

@@ -12,9 +12,9 @@ export const testSupabase = () => localSupabase({ workdir: WORKDIR, port: TEST_P
 
 export function stageTestProject({ confirmEmail = false } = {}) {
   const config = readConfig();
-  const shift = TEST_PORT - config.api.port;
-  for (const section of ['api', 'db', 'studio', 'inbucket']) config[section].port += shift;
-  config.db.shadow_port += shift;
+  const portOffset = TEST_PORT - config.api.port;
+  for (const section of ['api', 'db', 'studio', 'local_smtp']) config[section].port += portOffset;
+  config.db.shadow_port += portOffset;
   config.project_id += `-test-${TEST_PORT}`;
   config.auth.email.enable_confirmations = confirmEmail;
 
