@@ -6,6 +6,15 @@ import { addThread } from '../support/threads.js';
 
 const clipboardOf = (page) => expect.poll(() => page.evaluate(() => navigator.clipboard.readText()));
 
+/** Sorts by y coordinate, because FlashList recycles rows and their DOM order differs from their visual order. */
+function getTextsInVisualOrder(locator) {
+  return locator.evaluateAll((elements) =>
+    elements
+      .toSorted((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+      .map((element) => element.textContent),
+  );
+}
+
 test('an answer has tables, formulas and coloured code to copy, and fetches no picture', async ({ app }) => {
   await standIn.script('ai', { text: `${RICH_ANSWER}\n\n<b>Bold</b> ![a graph](${standIn.page('graph')})` });
   await app.goto('/chat');
@@ -21,30 +30,46 @@ test('an answer has tables, formulas and coloured code to copy, and fetches no p
   expect(await standIn.requests('pages')).toEqual([]);
 });
 
-test('a long press copies, regenerates and deletes, and a failed regeneration keeps the answer', async ({
-  app,
-  member,
-}) => {
-  await standIn.script('ai', DOWN, { text: 'A better answer' });
-  await app.goto(`/chat/${await addThread(member, 2)}`);
+test('a long press copies a message', async ({ app, member }) => {
+  await app.goto(`/chat/${await addThread(member, 1)}`);
   await holdAndChoose(text(app, 'Answer 1'), 'Copy');
   await clipboardOf(app).toBe('Answer 1');
+});
+
+test('the options button opens the message menu', async ({ app, member }) => {
+  await app.goto(`/chat/${await addThread(member, 1)}`);
+  await button(app, 'Options for this answer').click();
+  await expect(button(app, 'Regenerate')).toBeVisible();
+  await inspect(app, 'thread-menu');
+});
+
+test('a failed regeneration keeps the previous answer until a retry succeeds', async ({ app, member }) => {
+  await standIn.script('ai', DOWN, { text: 'A better answer' });
+  await app.goto(`/chat/${await addThread(member, 2)}`);
 
   await holdAndChoose(text(app, 'Answer 1'), 'Regenerate');
   await expect(app.getByRole('alert')).toContainText('not answering');
   await expect(text(app, 'Answer 1')).toBeVisible();
   await inspect(app, 'thread-kept');
+
   await button(app, 'Retry').click();
   await expect(text(app, 'A better answer')).toBeVisible();
   await finished(app);
+  await app.reload();
+  await expect(text(app, 'A better answer')).toBeVisible();
+  await expect(text(app, 'Answer 1')).toHaveCount(0);
+});
+
+test('deleting a message removes only that message', async ({ app, member }) => {
+  await app.goto(`/chat/${await addThread(member, 2)}`);
 
   await holdAndChoose(text(app, 'Question 2'), 'Delete');
   await button(app, 'Delete message').click();
   await expect(text(app, 'Question 2')).toHaveCount(0);
+
   await app.reload();
-  await expect(text(app, /^(Question|Answer|A better) /)).toHaveText(['Question 1', 'A better answer', 'Answer 2']);
-  await button(app, 'Options for this answer').first().click();
-  await inspect(app, 'thread-menu');
+  const messages = text(app, /^(Question|Answer) /);
+  await expect.poll(() => getTextsInVisualOrder(messages)).toEqual(['Question 1', 'Answer 1', 'Answer 2']);
 });
 
 test('Stop keeps the words so far, also for an answer that was asked before a restart', async ({ app }) => {
