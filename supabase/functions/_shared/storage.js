@@ -6,10 +6,21 @@ import { setting } from './settings.js';
 export const putObject = (bucket, key, { bytes, type }) =>
   dataOf(backend.storage.from(bucket).upload(key, bytes, { contentType: type, upsert: true }));
 
+// The SDK's default return type, a Blob, copies the bytes twice more than a stream.
+export const streamObject = (bucket, key) => dataOf(backend.storage.from(bucket).download(key).asStream());
+
 export async function readObject(bucket, key) {
-  // The SDK's default, a Blob, costs two more copies.
-  const stream = await dataOf(backend.storage.from(bucket).download(key).asStream());
+  const stream = await streamObject(bucket, key);
   return new Uint8Array(await new Response(stream).arrayBuffer());
+}
+
+/** Reads up to `byteLength` bytes of an object into a single buffer, with no allocation for intermediate chunks. */
+export async function readObjectOfLength(bucket, key, byteLength) {
+  const stream = await streamObject(bucket, key);
+  const reader = stream.getReader({ mode: 'byob' });
+  const { value: bytes } = await reader.read(new Uint8Array(byteLength), { min: byteLength });
+  await reader.cancel();
+  return bytes;
 }
 
 /** Stores bytes under a new id in a member's folder, and returns that `{id, key}`. */

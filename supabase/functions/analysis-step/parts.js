@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { FILES_BUCKET, PART_BYTES, PART_TYPE } from '../_shared/rules/files.js';
 import { objectKey } from '../_shared/rules/storage.js';
-import { putObject, readObject } from '../_shared/storage.js';
+import { putObject, readObjectOfLength } from '../_shared/storage.js';
 
 export async function storeParts(file, bytes) {
   for (let start = 0; start < bytes.length; start += PART_BYTES) {
@@ -12,23 +12,26 @@ export async function storeParts(file, bytes) {
 
 /** A file's stored parts as one `{size, read(start?, end?), partsRead}`. Only the latest part is held in memory. */
 export function storedBytes(file) {
-  const stored = { size: file.size, read, partsRead: 0 };
-  let held;
+  const stored = { size: file.size, read: readRange, partsRead: 0 };
+  let cachedPart;
 
-  function partAt(index) {
-    if (held?.index !== index) {
-      held = { index, bytes: readObject(FILES_BUCKET, objectKey(file.storage_key, index)) };
+  function getPart(index) {
+    if (cachedPart?.index !== index) {
+      const byteLength = Math.min(PART_BYTES, file.size - index * PART_BYTES);
+      cachedPart = { index, bytes: readObjectOfLength(FILES_BUCKET, objectKey(file.storage_key, index), byteLength) };
       stored.partsRead += 1;
     }
-    return held.bytes;
+    return cachedPart.bytes;
   }
 
-  async function read(start = 0, end = file.size) {
-    const pieces = [];
-    for (let at = start - (start % PART_BYTES); at < Math.min(end, file.size); at += PART_BYTES) {
-      pieces.push((await partAt(at / PART_BYTES)).subarray(Math.max(start - at, 0), end - at));
+  /** A range within one part is returned as a view of that part, without a copy. */
+  async function readRange(start = 0, end = file.size) {
+    const slices = [];
+    for (let offset = start - (start % PART_BYTES); offset < Math.min(end, file.size); offset += PART_BYTES) {
+      const part = await getPart(offset / PART_BYTES);
+      slices.push(Buffer.from(part.buffer, 0, part.length).subarray(Math.max(start - offset, 0), end - offset));
     }
-    return Buffer.concat(pieces);
+    return slices.length === 1 ? slices[0] : Buffer.concat(slices);
   }
 
   return stored;
