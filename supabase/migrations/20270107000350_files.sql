@@ -137,11 +137,14 @@ language sql stable security definer set search_path = '' as $$
     -- Joining on nothing unpacks a compressed value once, instead of once for each term.
     select n, char_length(text) chars, folded || '' folded, count(*) over () total
     from public.file_passages where file_id = file and level = 0),
-  wanted as materialized (select distinct private.fold(term) term from unnest(terms) term),
-  hits as (
-    select n, ln((total + 1) / count(*) over (partition by term)::real) rarity
-    from passages, wanted where strpos(folded, term) > 0),
-  scored as (select n, chars, total, coalesce(sum(rarity), 0) score from passages left join hits using (n) group by 1, 2, 3),
+  search_terms as materialized (select distinct private.fold(term) term from unnest(terms) term),
+  -- A union, not a join: before `file_passages` is analysed, the planner joins these with a quadratic nested loop.
+  term_scores as (
+    select n, chars, total, ln((total + 1) / count(*) over (partition by term)::real) rarity
+    from passages, search_terms where strpos(folded, term) > 0
+    union all
+    select n, chars, total, 0 from passages),
+  scored as (select n, chars, total, sum(rarity) score from term_scores group by n, chars, total),
   ranked as (
     select n, chars, total, greatest(score, 0.4 * max(score) over (order by n rows between 1 preceding and 1 following)) rank
     from scored),
@@ -149,8 +152,8 @@ language sql stable security definer set search_path = '' as $$
     select n, sum(chars) over (order by n > 0, round(rank) desc, (total - 1 - n) % greatest(total / 5, 1), n) used
     from ranked)
   select array(
-    select p.text from chosen c join public.file_passages p on (p.file_id, p.level, p.n) = (file, 0, c.n)
-    where c.used <= budget order by c.n)
+    select (select p.text from public.file_passages p where (p.file_id, p.level, p.n) = (file, 0, c.n))
+    from chosen c where c.used <= budget order by c.n)
 $$;
 
 revoke all on function public.report_upload, public.begin_analysis, public.put_passages, public.match_passages
