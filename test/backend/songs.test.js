@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import { inDatabase, lapseLeases } from '../support/database.js';
 import { call } from '../support/functions.js';
 import { askForSong, decoded, encodedMp3, makeSong, nextTask, NIGHT_TRAIN, probe } from '../support/songs.js';
@@ -35,7 +36,14 @@ test('a 300 s result becomes a real MP3, WAV and MP4 of 240 s', async () => {
   ]);
 });
 
+test('a ready song stores no intermediate file', async () => {
+  const song = await makeSong(ann);
+  const storedObjects = await dataOf(ann.client.storage.from('songs').list(`${ann.id}/${song.id}`));
+  expect(storedObjects.map(({ name }) => basename(name)).sort()).toEqual(['song.mp3', 'song.mp4', 'song.wav']);
+});
+
 test.each([
+  ['of 32 kbit/s, where the bit reservoir spans the most frames', '-ar 48000 -b:a 32k'],
   ['past full scale', '-ar 48000 -b:a 128k'],
   ['of variable bit rate, in mono', '-ar 44100 -ac 1 -q:a 4'],
 ])('all three files hold the sound of an MP3 %s', async (name, options) => {

@@ -3,12 +3,12 @@ import { trimMp3 } from '../_shared/mp3.js';
 import { composeSong, followTask } from '../_shared/providers/music.js';
 import { SONG_FORMATS } from '../_shared/rules/song.js';
 import { objectKey } from '../_shared/rules/storage.js';
-import { putObject, readObject } from '../_shared/storage.js';
+import { putObject, readObject, streamObject } from '../_shared/storage.js';
 import { songRequest } from './request.js';
 import { videoOf } from './video.js';
-import { waveOf } from './wave.js';
+import { streamFirstWavHalf, streamSecondWavHalf } from './wave.js';
 
-const PROGRESS = { mp3: 0.85, wav: 0.95 };
+const PROGRESS = { mp3: 0.85, partialWav: 0.9, wav: 0.95 };
 
 async function keep(song, extension, bytes, more) {
   const { type, column } = SONG_FORMATS[extension];
@@ -26,13 +26,27 @@ async function makeMp3(song, job) {
   return { progress: PROGRESS.mp3, stage: 'converting' };
 }
 
-async function makeWav(song) {
-  await keep(song, 'wav', ReadableStream.from(waveOf(await readObject('songs', song.audio_key))));
+const getPartialWavKey = (song) => objectKey(song.user_id, song.id, 'partial.wav');
+
+async function storePartialWav(song) {
+  const bytes = ReadableStream.from(streamFirstWavHalf(await readObject('songs', song.audio_key)));
+  await putObject('songs', getPartialWavKey(song), { bytes, type: SONG_FORMATS.wav.type });
+  return { cursor: { hasPartialWav: true }, progress: PROGRESS.partialWav };
+}
+
+async function* streamCompleteWav(song) {
+  yield* await streamObject('songs', getPartialWavKey(song));
+  yield* streamSecondWavHalf(await readObject('songs', song.audio_key));
+}
+
+async function storeCompleteWav(song) {
+  await keep(song, 'wav', ReadableStream.from(streamCompleteWav(song)));
   return { progress: PROGRESS.wav };
 }
 
 async function makeMp4(song) {
   await keep(song, 'mp4', await videoOf(await readObject('songs', song.audio_key)));
+  await dataOf(backend.storage.from('songs').remove([getPartialWavKey(song)]));
   return { done: true };
 }
 
@@ -40,5 +54,6 @@ async function makeMp4(song) {
 export async function songStep(job) {
   const song = await dataOf(backend.from('songs').select().eq('id', job.id).single());
   if (!song.audio_key) return makeMp3(song, job);
-  return song.wave_key ? makeMp4(song) : makeWav(song);
+  if (song.wave_key) return makeMp4(song);
+  return job.cursor.hasPartialWav ? storeCompleteWav(song) : storePartialWav(song);
 }

@@ -1,14 +1,18 @@
 import { Buffer } from 'node:buffer';
 import { MPEGDecoder } from 'mpg123-decoder';
 import { mp3Track } from '../_shared/mp3.js';
+import { walkFrames } from '../_shared/mp3Frames.js';
 
-const PIECE_BYTES = 16 * 1024;
+const CHUNK_BYTES = 16 * 1024;
+// An MP3 frame references earlier frames through the bit reservoir, so this much is decoded first and discarded.
+const PRIMING_SECONDS = 0.5;
+const FILE_START = { offset: 0, seconds: 0 };
 // The decoder always gives two channels.
 const CHANNELS = 2;
 const BLOCK_BYTES = CHANNELS * Int16Array.BYTES_PER_ELEMENT;
 const FULL_SCALE = 32767;
 
-function header(sampleRate, samples) {
+function createWavHeader(sampleRate, samples) {
   const bytes = Buffer.from('RIFF....WAVEfmt ....................data....');
   bytes.writeUInt32LE(bytes.length - 8 + samples * BLOCK_BYTES, 4);
   bytes.writeUInt32LE(16, 16); // the size of the format chunk
@@ -34,25 +38,50 @@ function interleave([left, right]) {
   return new Uint8Array(pcm.buffer);
 }
 
-/** The pieces of a 16-bit WAV of an MP3 from `trimMp3`. Whole, it would not fit in a function's memory. */
-export async function* waveOf(mp3) {
-  const track = await mp3Track(mp3);
-  const sampleRate = await track.getSampleRate();
-  const samples = Math.round((await track.getDurationFromMetadata()) * sampleRate);
-  yield header(sampleRate, samples);
+/** Returns the `{offset, seconds}` of the first frame boundary at or after `seconds`, or of the end of `mp3`. */
+function findFrameBoundary(mp3, seconds) {
+  return walkFrames(Buffer.from(mp3.buffer, mp3.byteOffset, mp3.length), FILE_START, seconds).end;
+}
 
+async function readMp3Layout(mp3) {
+  const track = await mp3Track(mp3);
+  const end = findFrameBoundary(mp3, Infinity);
+  return { sampleRate: await track.getSampleRate(), midpoint: findFrameBoundary(mp3, end.seconds / 2), end };
+}
+
+/** Yields the 16-bit PCM of `mp3` between the frame boundaries `start` and `end`. */
+async function* decodeRange(mp3, start, end, sampleRate) {
   const decoder = new MPEGDecoder({ enableGapless: false });
   await decoder.ready;
-  let owed = samples * BLOCK_BYTES;
+  const primingStart = findFrameBoundary(mp3, start.seconds - PRIMING_SECONDS);
+  let remainingBytes = Math.round((end.seconds - start.seconds) * sampleRate) * BLOCK_BYTES;
   try {
-    for (let start = 0; start < mp3.length; start += PIECE_BYTES) {
-      const piece = interleave(decoder.decode(mp3.subarray(start, start + PIECE_BYTES)).channelData).subarray(0, owed);
-      owed -= piece.length;
-      yield piece;
+    decoder.decode(mp3.subarray(primingStart.offset, start.offset));
+    for (let offset = start.offset; offset < end.offset; offset += CHUNK_BYTES) {
+      const { channelData } = decoder.decode(mp3.subarray(offset, Math.min(offset + CHUNK_BYTES, end.offset)));
+      const pcm = interleave(channelData).subarray(0, remainingBytes);
+      remainingBytes -= pcm.length;
+      yield pcm;
     }
   } finally {
     decoder.free();
   }
-  // Silence makes up for any frame that did not decode, so that the header stays true.
-  if (owed > 0) yield new Uint8Array(owed);
+  // Zero padding replaces frames that failed to decode, so the data length matches the header.
+  if (remainingBytes > 0) yield new Uint8Array(remainingBytes);
+}
+
+/**
+ * Yields the WAV header for all of `mp3`, then the PCM of its first half.
+ * Decoding a 240 s song in one step exceeds the step's CPU limit.
+ */
+export async function* streamFirstWavHalf(mp3) {
+  const { sampleRate, midpoint, end } = await readMp3Layout(mp3);
+  yield createWavHeader(sampleRate, Math.round(end.seconds * sampleRate));
+  yield* decodeRange(mp3, FILE_START, midpoint, sampleRate);
+}
+
+/** Yields the PCM that follows the output of `streamFirstWavHalf(mp3)`. */
+export async function* streamSecondWavHalf(mp3) {
+  const { sampleRate, midpoint, end } = await readMp3Layout(mp3);
+  yield* decodeRange(mp3, midpoint, end, sampleRate);
 }

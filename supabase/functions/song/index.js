@@ -7,7 +7,7 @@ import { Failure } from '../_shared/rules/failure.js';
 import { songSchema } from '../_shared/rules/song.js';
 import { isConfigured } from '../_shared/settings.js';
 
-// The cursor holds only the song server's task, which a Retry must not wait for again.
+// A retry resets `cursor`, so that it does not poll the song server's failed task again.
 const JOB = {
   table: 'public.songs',
   runner: 'song-step',

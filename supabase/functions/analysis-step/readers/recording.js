@@ -14,9 +14,9 @@ import {
   WAVE,
   WavOutputFormat,
 } from 'mediabunny';
+import { walkFrames } from '../../_shared/mp3Frames.js';
 import { Failure } from '../../_shared/rules/failure.js';
 import { orCorrupt, PART_BYTES } from '../../_shared/rules/files.js';
-import { walkFrames } from './mp3Frames.js';
 
 const PIECE_SECONDS = 180;
 // Well under the 15 MB that LocalAI takes.
