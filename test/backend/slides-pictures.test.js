@@ -105,7 +105,7 @@ test('rendering survives a restart, and servers too slow to answer', async () =>
   await standIn.script('image', slow);
   const { id } = await addDeck(ann);
   await startRendering(ann, id);
-  await eventually(async () => (await standIn.requests('image')).length > 0);
+  await eventually(async () => (await standIn.requests('search')).length >= 4);
   try {
     await restartBackend({ secrets: { SERVICE_TIMEOUT_SECONDS: '1' } });
     await lapseLeases();

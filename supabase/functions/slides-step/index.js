@@ -1,3 +1,4 @@
+import { PICTURES_PER_STEP } from '../_shared/decks/jpeg.js';
 import { drawPicture, findPicture } from '../_shared/decks/pictures.js';
 import { ownDeck, placePicture } from '../_shared/decks/store.js';
 import { report } from '../_shared/http.js';
@@ -5,7 +6,6 @@ import { serveJob } from '../_shared/jobs.js';
 import { awaitingPictures, sceneOf } from '../_shared/rules/deck.js';
 import { isConfigured } from '../_shared/settings.js';
 
-const SLIDES_A_STEP = 3;
 // Leaves a step time to end by itself, so that slow servers cost a slide its picture and never the deck.
 const STEP_MS = 120_000;
 
@@ -25,7 +25,7 @@ async function anyPicture(wanted) {
 serveJob('slides-step', async ({ id, member, cursor, signal: unwanted }) => {
   const deck = await ownDeck(member, id);
   const waiting = awaitingPictures(deck).filter((slide) => !cursor.tried.includes(slide.id));
-  const batch = waiting.slice(0, SLIDES_A_STEP);
+  const batch = waiting.slice(0, PICTURES_PER_STEP);
   const taken = new Set(Object.values(deck.pictures).map((picture) => picture?.source?.address));
   const signal = AbortSignal.any([unwanted, AbortSignal.timeout(STEP_MS)]);
 

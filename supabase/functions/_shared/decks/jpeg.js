@@ -4,12 +4,14 @@ import { Failure } from '../rules/failure.js';
 
 const TYPES = ['jpg', 'png', 'webp'];
 const SHORTEST_SIDE = 240;
-// Three pictures of this size can be decoded within one step's CPU time and memory.
-const MOST_PIXELS = 2_500_000;
+// Decoding PICTURES_PER_STEP images of MAX_PIXEL_COUNT pixels fits one step's CPU and memory limits.
+export const PICTURES_PER_STEP = 2;
+const MAX_PIXEL_COUNT = 2_500_000;
 const STORED_SIDE = 1024;
 const QUALITY = 80;
 
-export const suitsSlide = (width, height) => Math.min(width, height) >= SHORTEST_SIDE && width * height <= MOST_PIXELS;
+export const suitsSlide = (width, height) =>
+  Math.min(width, height) >= SHORTEST_SIDE && width * height <= MAX_PIXEL_COUNT;
 
 /** A JPEG has no transparency, and what lies under a transparent pixel is often black. */
 function onWhite(pixels) {
