@@ -1,4 +1,4 @@
-import { pageText } from './pageText.js';
+import { readPageArticle, readPageBody } from './pageText.js';
 
 // Node can load the ES modules that linkedom requires, and Jest cannot.
 jest.mock('linkedom', () => process.getBuiltinModule('module').createRequire(__filename)('linkedom'));
@@ -8,7 +8,7 @@ const STORY = 'The harbour ferry carried more people this year than in any year 
   .trim();
 
 const read = (body, contentType = 'text/html', encoding = 'utf8') =>
-  pageText({ url: 'https://www.news.example/ferry', contentType, bytes: Buffer.from(body, encoding) });
+  readPageArticle({ url: 'https://www.news.example/ferry', contentType, bytes: Buffer.from(body, encoding) });
 
 const page = (content) =>
   `<html><head><title>Ferry news</title><style>p {}</style></head><body><nav><a href="/">Home</a></nav>
@@ -22,6 +22,12 @@ test('a page gives its title and its article, a line to a block, without menus o
 test('a page too deeply nested to search for an article is read whole', async () => {
   const nested = `${'<div>'.repeat(3000)}<p>${STORY}</p><table><tr><td>A</td><td>B</td></tr></table>${'</div>'.repeat(3000)}`;
   expect(await read(page(nested))).toEqual({ title: 'Ferry news', text: `${STORY}\nA B` });
+});
+
+test('readPageBody omits a menu that has no <nav> element', async () => {
+  const bytes = Buffer.from(page(`<ul><li><a href="/sport">Sport</a></li></ul><p>${STORY}</p>`));
+  const { text } = await readPageBody({ url: 'https://news.example/ferry', contentType: 'text/html', bytes });
+  expect(text).toBe(STORY);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { guardedFetch } from '../_shared/fetchGuard.js';
-import { pageText } from '../_shared/pageText.js';
+import { readPageArticle } from '../_shared/pageText.js';
 import { Failure } from '../_shared/rules/failure.js';
 import { checkLength, cleanText, MOST_DOCUMENT_BYTES, nameFrom } from '../_shared/rules/files.js';
 import { countChars } from '../_shared/rules/text.js';
@@ -48,7 +48,7 @@ export async function readLink(file) {
     await changeFile(file, { format: 'pdf', size: page.bytes.length });
     return { cursor: { task: 'readDocument' } };
   }
-  const { title, text } = await pageText(page);
+  const { title, text } = await readPageArticle(page);
   await changeFile(file, { name: nameFrom(title) || file.name });
   return toSummary(await keepTexts(file, [text]));
 }

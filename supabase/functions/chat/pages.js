@@ -1,26 +1,27 @@
 import { guardedFetch } from '../_shared/fetchGuard.js';
-import { pageText } from '../_shared/pageText.js';
+import { readPageBody } from '../_shared/pageText.js';
 import { firstChars } from '../_shared/rules/text.js';
 
-// Parsing costs CPU by the tag, and all of one answer must fit in a hosted function's two seconds.
-const MOST_TAGS = 12_000;
-const TAG_OPENER = '<'.charCodeAt(0);
+// Parsing time grows with the tag count, and a whole chat turn has to fit a hosted function's 2 s CPU limit.
+const MAX_TAG_COUNT = 24_000;
+const TAG_START_BYTE = '<'.charCodeAt(0);
 
-function firstTags(bytes, most) {
-  let end = -1;
-  for (let count = 0; count <= most; count += 1) {
-    end = bytes.indexOf(TAG_OPENER, end + 1);
-    if (end < 0) return bytes;
+function truncateToTagCount(bytes, maxTagCount) {
+  let endIndex = -1;
+  for (let tagCount = 0; tagCount <= maxTagCount; tagCount += 1) {
+    endIndex = bytes.indexOf(TAG_START_BYTE, endIndex + 1);
+    if (endIndex < 0) return bytes;
   }
-  return bytes.subarray(0, end);
+  return bytes.subarray(0, endIndex);
 }
 
-/** The start of each page's text, `chars` characters in all. A page that cannot be read gives none. */
-export function readPages(urls, chars) {
-  async function read(url) {
-    const page = await guardedFetch(url);
-    const { text } = await pageText({ ...page, bytes: firstTags(page.bytes, MOST_TAGS / urls.length) });
-    return firstChars(text, Math.floor(chars / urls.length));
+/** Returns the leading text of each of `urls`, `maxChars` characters in total. An unreadable page gives ''. */
+export function readPages(urls, maxChars) {
+  async function readExcerpt(url) {
+    const response = await guardedFetch(url);
+    const bytes = truncateToTagCount(response.bytes, MAX_TAG_COUNT / urls.length);
+    const { text } = await readPageBody({ ...response, bytes });
+    return firstChars(text, Math.floor(maxChars / urls.length));
   }
-  return Promise.all(urls.map((url) => read(url).catch(() => '')));
+  return Promise.all(urls.map((url) => readExcerpt(url).catch(() => '')));
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { guardedFetch } from '../fetchGuard.js';
-import { pageText } from '../pageText.js';
+import { readPageArticle } from '../pageText.js';
 import { numbered, quoted } from '../prompting.js';
 import { generateImage } from '../providers/images.js';
 import { screenRequest } from '../providers/model.js';
@@ -38,7 +38,7 @@ export const TOOLS = [
     async run(input, { messages, sources, cite }) {
       const url = knownLink(input.url, messages, sources);
       if (!url) throw new Failure('link_not_given');
-      const { title, text } = await pageText(await guardedFetch(url));
+      const { title, text } = await readPageArticle(await guardedFetch(url));
       const excerpt = firstChars(text, PAGE_CHARS);
       const page = quoted(`[${cite(toSource({ title, url, content: excerpt }))}] ${title}\n${excerpt}`);
       return excerpt === text ? page : `${page}\nThis is only the start of the page. Say so if it matters.`;

@@ -19,18 +19,22 @@ function joinToolCalls(calls, fragments) {
   }
 }
 
-/** The frames of a reply, in the batches that they arrive in. A server that does not stream sends one, bare. */
-async function* framesOf(body) {
+/** Yields the SSE data frames of each chunk of `body`. A non-streaming JSON response is yielded as one frame. */
+async function* readFrameBatches(body) {
   const frames = [];
   const parser = createParser({ onEvent: ({ data }) => data !== '[DONE]' && frames.push(data) });
-  let bare;
-  for await (const piece of body.pipeThrough(new TextDecoderStream())) {
-    bare ??= piece.startsWith('{') && [];
-    if (bare) bare.push(piece);
-    else parser.feed(piece);
+  const decoder = new TextDecoder();
+  let isJsonResponse;
+  let jsonText = '';
+  for await (const chunk of body) {
+    const text = decoder.decode(chunk, { stream: true });
+    if (!text) continue;
+    isJsonResponse ??= text.startsWith('{');
+    if (isJsonResponse) jsonText += text;
+    else parser.feed(text);
     yield frames.splice(0);
   }
-  if (bare) yield [bare.join('')];
+  if (isJsonResponse) yield [jsonText];
 }
 
 function readFrame(data) {
@@ -60,7 +64,7 @@ export async function readChatStream(body, onText) {
   }
 
   try {
-    for await (const frames of framesOf(body)) {
+    for await (const frames of readFrameBatches(body)) {
       for (const frame of frames) {
         const { content, fragments, ending } = readFrame(frame);
         fresh += filter.push(content);
