@@ -10,7 +10,7 @@ function place(box) {
   return { x, y, w, h };
 }
 
-const textOptions = ({ box, color, size, bold, anchor, leading, gap, indent }) => ({
+const getTextOptions = ({ box, color, size, bold, anchor, leading, gap, indent }) => ({
   ...place(box),
   color,
   bold,
@@ -18,6 +18,8 @@ const textOptions = ({ box, color, size, bold, anchor, leading, gap, indent }) =
   align: 'left',
   valign: anchor,
   margin: 0,
+  // Prevents overflow in a viewer that substitutes a wider font for FONT.
+  fit: 'shrink',
   lineSpacing: leading,
   paraSpaceAfter: gap,
   bullet: indent > 0 && { indent },
@@ -27,7 +29,7 @@ const textOptions = ({ box, color, size, bold, anchor, leading, gap, indent }) =
 const paragraphsOf = (block) =>
   block.paragraphs.map((text) => ({
     text,
-    options: { ...textOptions(block), breakLine: true, lang: /\p{Script=Han}/u.test(text) ? 'zh-CN' : 'en-US' },
+    options: { ...getTextOptions(block), breakLine: true, lang: /\p{Script=Han}/u.test(text) ? 'zh-CN' : 'en-US' },
   }));
 
 const placeholdersOf = ({ texts }) => ['title', 'body'].filter((name) => texts[name]);
@@ -41,7 +43,7 @@ const masterOf = (layout, title) => ({
       text: { text: '', options: { ...place(box), shape: kind, fill: { color: fill } } },
     })),
     ...placeholdersOf(layout).map((name) => ({
-      placeholder: { text: '', options: { ...textOptions(layout.texts[name]), name, type: name } },
+      placeholder: { text: '', options: { ...getTextOptions(layout.texts[name]), name, type: name } },
     })),
   ],
 });
@@ -63,9 +65,9 @@ async function fillSlide(slide, layout, readPicture) {
   const { texts, picture } = layout;
   for (const name of placeholdersOf(layout)) slide.addText(paragraphsOf(texts[name]), { placeholder: name });
   if (picture) addPicture(slide, picture, await readPicture(picture), texts.title?.paragraphs[0]);
-  if (texts.number) slide.slideNumber = textOptions(texts.number);
+  if (texts.number) slide.slideNumber = getTextOptions(texts.number);
   if (texts.credit) {
-    slide.addText(paragraphsOf(texts.credit), textOptions(texts.credit));
+    slide.addText(paragraphsOf(texts.credit), getTextOptions(texts.credit));
     slide.addNotes(`Picture: ${texts.credit.link}`);
   }
 }
