@@ -1,5 +1,5 @@
-import { expo } from '../lib/expo.js';
+import { runExpo } from '../lib/expo.js';
 
 export default async function build() {
-  await expo(['export', '--platform', 'all', '--no-bytecode', '--output-dir', 'dist']);
+  await runExpo(['export', '--platform', 'all', '--no-bytecode', '--output-dir', 'dist']);
 }

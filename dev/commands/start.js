@@ -1,4 +1,4 @@
-import { DEV_ENTRY, expo } from '../lib/expo.js';
+import { DEV_ENTRY, runExpo } from '../lib/expo.js';
 import { openToLan } from '../lib/lan.js';
 import { appSettings, developerSettings, functionSecrets } from '../lib/settings.js';
 import { connect, localSupabase, readConfig, writeEntryShims } from '../lib/supabase.js';
@@ -31,7 +31,7 @@ async function startWithLocalBackend(args, own) {
       'Mailed codes': backend.mailbox,
       Phone: forPhone ? 'scan the code below' : 'run "npm start -- --lan" to open the backend to your network',
     });
-    await expo(['start', ...args], { ...appSettings({ ...backend, url }), ...DEV_ENTRY });
+    await runExpo(['start', ...args], { ...appSettings({ ...backend, url }), ...DEV_ENTRY });
   } finally {
     await supabase.stop();
   }
@@ -44,5 +44,5 @@ export default async function start(args) {
     Backend: `${own.EXPO_PUBLIC_SUPABASE_URL}, from your settings`,
     Model: "as set in that project's secrets",
   });
-  await expo(['start', ...args], DEV_ENTRY);
+  await runExpo(['start', ...args], DEV_ENTRY);
 }

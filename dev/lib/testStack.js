@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { startStandIn } from '../standin/server.js';
 import { findChromium } from './chromium.js';
-import { DEV_ENTRY, expo } from './expo.js';
+import { DEV_ENTRY, runExpo } from './expo.js';
 import { appSettings, functionSecrets } from './settings.js';
 import { stageTestProject, TEST_PORT, testSupabase } from './testBackend.js';
 
@@ -29,7 +29,7 @@ export async function serveWebApp(backend) {
   const port = TEST_PORT + 11;
   process.env.CHROMIUM_PATH = await findChromium();
   process.env.TEST_WEB_URL = `http://127.0.0.1:${port}`;
-  await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR], {
+  await runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR], {
     ...appSettings(backend),
     ...DEV_ENTRY,
     EXPO_PUBLIC_WEB_URL: process.env.TEST_WEB_URL,
