@@ -1,10 +1,8 @@
 import { run } from '../lib/shell.js';
-import testBackend from './test-backend.js';
-import testInBrowser from './test-e2e.js';
 
-export default async function test() {
-  await run('npm', ['run', 'lint']);
-  await run('npm', ['run', 'test:unit']);
-  await testBackend([]);
-  await testInBrowser([]);
+const TEST_SCRIPTS = ['lint', 'test:unit', 'test:backend', 'test:e2e'];
+
+/** Runs each script in its own process, because the stand-in server keeps its port bound until the process exits. */
+export default async function runAllTests() {
+  for (const script of TEST_SCRIPTS) await run('npm', ['run', script]);
 }
