@@ -10,11 +10,11 @@ import { streamFirstWavHalf, streamSecondWavHalf } from './wave.js';
 
 const PROGRESS = { mp3: 0.85, partialWav: 0.9, wav: 0.95 };
 
-async function keep(song, extension, bytes, more) {
+async function storeSongFile(song, extension, bytes, extraFields) {
   const { type, column } = SONG_FORMATS[extension];
   const key = objectKey(song.user_id, song.id, `song.${extension}`);
   await putObject('songs', key, { bytes, type });
-  const fields = { [column]: key, ...more };
+  const fields = { [column]: key, ...extraFields };
   await dataOf(backend.from('songs').update(fields).eq('id', song.id));
 }
 
@@ -22,7 +22,7 @@ async function makeMp3(song, job) {
   const { audio, progress, ...waiting } = await followTask(job, () => composeSong(songRequest(song), job.signal));
   if (!audio) return { ...waiting, progress: progress * PROGRESS.mp3, stage: 'composing' };
   const { bytes, seconds } = await trimMp3(audio, song.title);
-  await keep(song, 'mp3', bytes, { duration_sec: Math.round(seconds) });
+  await storeSongFile(song, 'mp3', bytes, { duration_sec: Math.round(seconds) });
   return { progress: PROGRESS.mp3, stage: 'converting' };
 }
 
@@ -40,12 +40,12 @@ async function* streamCompleteWav(song) {
 }
 
 async function storeCompleteWav(song) {
-  await keep(song, 'wav', ReadableStream.from(streamCompleteWav(song)));
+  await storeSongFile(song, 'wav', ReadableStream.from(streamCompleteWav(song)));
   return { progress: PROGRESS.wav };
 }
 
 async function makeMp4(song) {
-  await keep(song, 'mp4', await videoOf(await readObject('songs', song.audio_key)));
+  await storeSongFile(song, 'mp4', await videoOf(await readObject('songs', song.audio_key)));
   await dataOf(backend.storage.from('songs').remove([getPartialWavKey(song)]));
   return { done: true };
 }
