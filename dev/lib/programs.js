@@ -13,3 +13,10 @@ export async function installFromDebian(...packages) {
   await run('apt-get', ['install', '-y', '-qq', '--no-install-recommends', ...packages], { env });
   return true;
 }
+
+/** Installs ffmpeg if it is missing. The unit, backend and browser tests all generate media files with it. */
+export async function ensureFfmpeg() {
+  if (onPath('ffmpeg') && onPath('ffprobe')) return;
+  const isInstalled = await installFromDebian('ffmpeg');
+  if (!isInstalled) throw new Error('ffmpeg and ffprobe are not on PATH. Install ffmpeg to run the tests.');
+}
