@@ -19,6 +19,7 @@ export function extractHtmlText(html) {
   const isInside = (tag) => openCountByTag.get(tag) > 0;
   const lines = [];
   let title = '';
+  let isInLink = false;
   let depth = 0;
   let totalDepth = 0;
 
@@ -26,17 +27,19 @@ export function extractHtmlText(html) {
     lines.push({ text: '', isLinkOnly: true, isInMain: isInside('main') });
   }
 
-  function openTag(tag) {
+  function openTag(tag, attributes) {
     depth += 1;
     totalDepth += depth;
     if (depth > MAX_NESTING_DEPTH) throw new Failure('page_too_nested');
     openCountByTag.set(tag, (openCountByTag.get(tag) ?? 0) + 1);
+    if (tag === 'a') isInLink = 'href' in attributes;
     if (BLOCK_TAGS.has(tag)) startLine();
   }
 
   function closeTag(tag) {
     depth -= 1;
     openCountByTag.set(tag, openCountByTag.get(tag) - 1);
+    if (tag === 'a') isInLink = false;
     if (BLOCK_TAGS.has(tag)) startLine();
     if (CELL_TAGS.has(tag)) appendText(' ');
   }
@@ -46,11 +49,11 @@ export function extractHtmlText(html) {
     if (EXCLUDED_TAGS.some(isInside)) return;
     const line = lines.at(-1);
     line.text += isInside('pre') ? text : text.replaceAll('\n', ' ');
-    if (!isInside('a') && text.trim()) line.isLinkOnly = false;
+    if (!isInLink && text.trim()) line.isLinkOnly = false;
   }
 
   startLine();
-  new Parser({ onopentagname: openTag, onclosetag: closeTag, ontext: appendText }).end(html);
+  new Parser({ onopentag: openTag, onclosetag: closeTag, ontext: appendText }).end(html);
 
   const textLines = lines.filter((line) => line.text.trim());
   const mainLines = textLines.filter((line) => line.isInMain);

@@ -30,8 +30,13 @@ test('the title excludes <title> elements inside SVG', () => {
 });
 
 test('isLinkOnly is false for a line with text outside its links', () => {
-  const { lines } = extractHtmlText('<p> <a>Home</a> </p><p>See <a>the report</a></p>');
+  const { lines } = extractHtmlText('<p> <a href="/">Home</a> </p><p>See <a href="/report">the report</a></p>');
   expect(lines.map((line) => line.isLinkOnly)).toEqual([true, false]);
+});
+
+test('text after an unclosed anchor without href is not link text', () => {
+  const { lines } = extractHtmlText('<a name="top"/><p>Story</p>');
+  expect(lines.map((line) => line.isLinkOnly)).toEqual([false]);
 });
 
 test('nesting deeper than 10,000 elements throws page_too_nested', () => {
