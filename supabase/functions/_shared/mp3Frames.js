@@ -10,6 +10,8 @@ const VERSIONS = {
   0xe2: { ...MPEG_2, rates: [11025, 12000, 8000] },
 };
 
+export const FILE_START = { offset: 0, seconds: 0 };
+
 const TAG_HEADER_BYTES = 10;
 
 function frameAt(bytes, at) {

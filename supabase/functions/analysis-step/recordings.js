@@ -1,3 +1,4 @@
+import { FILE_START } from '../_shared/mp3Frames.js';
 import { transcribe } from '../_shared/providers/speech.js';
 import { Failure } from '../_shared/rules/failure.js';
 import { MOST_MEDIA_SECONDS } from '../_shared/rules/files.js';
@@ -7,13 +8,12 @@ import { subtitlePassages } from './passages.js';
 import { changeFile, putPassages } from './rows.js';
 import { toSummary } from './summary.js';
 
-const START = { offset: 0, seconds: 0 };
 // Speech servers refuse a piece that is shorter.
 const LEAST_SECONDS = 0.2;
 
 const open = async (file) => (await import('./readers/recording.js')).openRecording(storedBytes(file));
 
-export async function measureRecording(file, { from = START }) {
+export async function measureRecording(file, { from = FILE_START }) {
   const { end, last } = await (await open(file)).measure(from);
   if (Math.round(end.seconds) > MOST_MEDIA_SECONDS) throw new Failure('recording_too_long');
   if (!last) return { cursor: { task: 'measureRecording', from: end }, progress: end.offset / file.size };
@@ -22,7 +22,7 @@ export async function measureRecording(file, { from = START }) {
   return { cursor: { task: 'transcribePiece' }, stage: 'transcribing', progress: 0 };
 }
 
-export async function transcribePiece(file, { from = START, chars = 0, passages = 0 }, signal) {
+export async function transcribePiece(file, { from = FILE_START, chars = 0, passages = 0 }, signal) {
   const piece = await (await open(file)).cut(from);
   const seconds = piece.end.seconds - piece.start;
   const heard = seconds >= LEAST_SECONDS ? await transcribe({ ...piece, seconds }, signal) : [];

@@ -1,12 +1,11 @@
 import { Buffer } from 'node:buffer';
 import { MPEGDecoder } from 'mpg123-decoder';
 import { mp3Track } from '../_shared/mp3.js';
-import { walkFrames } from '../_shared/mp3Frames.js';
+import { FILE_START, walkFrames } from '../_shared/mp3Frames.js';
 
 const CHUNK_BYTES = 16 * 1024;
 // An MP3 frame references earlier frames through the bit reservoir, so this much is decoded first and discarded.
 const PRIMING_SECONDS = 0.5;
-const FILE_START = { offset: 0, seconds: 0 };
 // The decoder always gives two channels.
 const CHANNELS = 2;
 const BLOCK_BYTES = CHANNELS * Int16Array.BYTES_PER_ELEMENT;
