@@ -58,6 +58,10 @@ test('a failed regeneration keeps the previous answer until a retry succeeds', a
   await app.reload();
   await expect(text(app, 'A better answer')).toBeVisible();
   await expect(text(app, 'Answer 1')).toHaveCount(0);
+  const messages = text(app, /^(Question|Answer|A better) /);
+  await expect
+    .poll(() => getTextsInVisualOrder(messages))
+    .toEqual(['Question 1', 'A better answer', 'Question 2', 'Answer 2']);
 });
 
 test('deleting a message removes only that message', async ({ app, member }) => {
