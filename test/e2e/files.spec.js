@@ -6,7 +6,12 @@ import { dataOf, newId } from '../support/stack.js';
 import { DOWN, modelRequests, standIn } from '../support/standIn.js';
 
 const filesOf = (member) => dataOf(member.client.from('file_assets').select());
-const playedTo = (page) => page.locator('video').evaluate((player) => Math.floor(player.currentTime));
+const getPlaybackSeconds = (page) => page.locator('video').evaluate((player) => player.currentTime);
+
+// Call this before pausing: a pause during the seek rejects the browser's play() promise, which expo-video discards.
+async function expectPlaybackFrom(page, startSeconds) {
+  await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(startSeconds + 1);
+}
 
 async function upload(page, name, content) {
   await page.goto('/new-file');
@@ -32,8 +37,9 @@ test('a 10-minute MP3 gets an intro, a mind map, key points and timed subtitles 
   await tab(app, 'Subtitles').click();
   await button(app, /^0:24 ?Sample subtitle/).click();
   await expect(button(app, /^0:24/)).toHaveAttribute('aria-current', 'true');
+  await expectPlaybackFrom(app, 24);
   await button(app, 'Pause').click();
-  expect(await playedTo(app)).toBeGreaterThanOrEqual(24);
+  await expect(button(app, 'Play')).toBeVisible();
   await inspect(app, 'file-subtitles');
 });
 
@@ -114,8 +120,9 @@ test('a broken upload says why, and goes on from where it stopped, even after th
   await expect(button(app, 'Download to play (19 MB)')).toBeVisible();
   await tab(app, 'Subtitles').click();
   await button(app, /^0:24/).click();
+  await expectPlaybackFrom(app, 24);
   await button(app, 'Pause').click();
-  expect(await playedTo(app)).toBeGreaterThanOrEqual(24);
+  await expect(button(app, 'Play')).toBeVisible();
   expect(await app.locator('video').evaluate((player) => player.duration)).toBe(220);
 });
 
@@ -126,7 +133,7 @@ test('a video is analysed on Retry after the model was down, and plays above its
   await button(app, 'Retry').click();
   await tab(app, 'Subtitles').click();
   await button(app, /^0:18/).click();
-  await expect.poll(() => playedTo(app)).toBeGreaterThanOrEqual(18);
+  await expectPlaybackFrom(app, 18);
   await expect(app.locator('video')).toBeVisible();
   await inspect(app, 'file-video');
 });

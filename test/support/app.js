@@ -10,6 +10,9 @@ export { expect };
 // The browser and supabase-js log each refused or failed request, which tests cause on purpose.
 const NETWORK_LOG = /^(Failed to load resource|TypeError: Failed to fetch)/;
 
+// A DOMException has an empty stack.
+const formatError = (error) => error.stack || `${error.name}: ${error.message}`;
+
 export const test = base.extend({
   /** `device(member?)` gives a page on a new phone, signed in or as a guest. Any console error fails the test. */
   async device({ browser }, provide) {
@@ -19,7 +22,7 @@ export const test = base.extend({
     await provide(async (member) => {
       const context = await browser.newContext({ ...PHONE, storageState: member && signedInAs(member) });
       contexts.push(context);
-      context.on('weberror', (event) => errors.push(event.error().stack));
+      context.on('weberror', (event) => errors.push(formatError(event.error())));
       context.on(
         'console',
         (line) => line.type() === 'error' && !NETWORK_LOG.test(line.text()) && errors.push(line.text()),
