@@ -64,7 +64,8 @@ test('a link opens for a guest, and stays dead once the agent has been private',
   const [page, friend] = [await device(), await newMember()];
   await page.goto(link);
   await expect(heading(page, agent.name)).toBeVisible();
-  await expect(page.locator('body')).not.toContainText(/Never suggest flights|Edit/);
+  await expect(page.locator('body')).not.toContainText('Never suggest flights');
+  await expect(button(page, 'Edit')).toHaveCount(0);
   await inspect(page, 'agent-shared');
   await button(page, 'Start chat').click();
   await field(page, 'E-mail').fill(friend.email);
