@@ -27,6 +27,9 @@ export function PicturePanel({ deck, slide }) {
         limits={DECK_LIMITS.scene}
         problem={problem}
       />
+      {swapping.busy && <Working label={t('slides.swapping')} />}
+      <ErrorNotice error={swapping.error} onRetry={swapping.retry} />
+      <ErrorNotice error={loading.error} onRetry={loading.retry} />
       <ChipRow>
         {Object.entries(WAYS).map(([way, look]) => (
           <Chip
@@ -49,9 +52,6 @@ export function PicturePanel({ deck, slide }) {
           />
         )}
       </ChipRow>
-      {swapping.busy && <Working label={t('slides.swapping')} />}
-      <ErrorNotice error={swapping.error} onRetry={swapping.retry} />
-      <ErrorNotice error={loading.error} onRetry={loading.retry} />
       {source && (
         <ActionRow
           role="link"
