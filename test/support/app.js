@@ -1,7 +1,7 @@
 // What every browser test starts from: `test`, with a signed-in `app`, and ways to find and check what is on screen.
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { PHONE, signedInAs } from './browser.js';
+import { PHONE, signedInAs, SMALL_PHONE_VIEWPORT } from './browser.js';
 import { newMember } from './stack.js';
 import { standIn } from './standIn.js';
 
@@ -54,7 +54,7 @@ export async function send(page, message) {
   await button(page, 'Send').click();
 }
 
-const SIZES = [{ width: 320, height: 568 }, { width: 1280, height: 800 }, PHONE.viewport];
+const SIZES = [SMALL_PHONE_VIEWPORT, { width: 1280, height: 800 }, PHONE.viewport];
 
 /** Checks the screen with axe. With SCREENS=1, also saves it in .local/screens/ at each size, to be looked at. */
 export async function inspect(page, name) {

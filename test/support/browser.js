@@ -12,6 +12,8 @@ export const PHONE = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
 /** Browser storage in which a member from `newMember` is already signed in, as supabase-js keeps it. */
 export const signedInAs = ({ session }) => ({
   cookies: [],

@@ -26,7 +26,7 @@ function useRefetchOnReturn(query) {
 }
 
 /** The rows of an infinite query, with its loading, empty, error and offline states, paging and pull to refresh. */
-export function PagedList({ query, renderRow, header, empty }) {
+export function PagedList({ query, renderRow, header, empty, compact = false }) {
   const { data, error, isStale, isFetching, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } = query;
   const [pulled, setPulled] = useState(false);
   useRefetchOnReturn({ isStale, refetch });
@@ -49,7 +49,7 @@ export function PagedList({ query, renderRow, header, empty }) {
           {data && !isFetchNextPageError && <ErrorNotice error={error} onRetry={refetch} />}
         </View>
       }
-      ListEmptyComponent={data ? !error && empty : <QueryState query={query} />}
+      ListEmptyComponent={data ? !error && empty : <QueryState query={query} compact={compact} />}
       ListFooterComponent={
         hasNextPage && (
           <View className="pt-3">

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useCompactHeight } from '@/shared/hooks/useCompactHeight';
 import { EmptyState, PagedList, Screen, Segmented } from '@/shared/ui';
 import { AgentRow } from '../components/list/AgentRow';
 import { CatalogueFilter } from '../components/list/CatalogueFilter';
@@ -9,11 +10,12 @@ import { useAgentLists } from '../hooks/useAgentLists';
 export function AgentsScreen() {
   const { t } = useTranslation();
   const { view, setView, filter, clearFilter, query, create, open } = useAgentLists();
+  const compact = useCompactHeight();
   const views = ['discover', 'mine'].map((value) => ({ value, label: t(`agents.${value}`) }));
 
   const header = (
     <>
-      <CreateAgentCard />
+      <CreateAgentCard compact={compact} />
       <Segmented label={t('agents.title')} options={views} value={view} onChange={setView} />
       <DraftList most={view === 'mine' ? Infinity : 1} />
       {view === 'discover' && <CatalogueFilter {...filter} />}
@@ -22,6 +24,7 @@ export function AgentsScreen() {
   const empty =
     view === 'mine' ? (
       <EmptyState
+        compact={compact}
         icon="sparkles-outline"
         title={t('agents.noneTitle')}
         text={t('agents.noneText')}
@@ -29,6 +32,7 @@ export function AgentsScreen() {
       />
     ) : (
       <EmptyState
+        compact={compact}
         icon="search-outline"
         title={t('agents.noMatchTitle')}
         text={t('agents.noMatchText')}
@@ -42,6 +46,7 @@ export function AgentsScreen() {
         query={query}
         header={header}
         empty={empty}
+        compact={compact}
         renderRow={(agent) => <AgentRow agent={agent} onOpen={open} />}
       />
     </Screen>
