@@ -74,10 +74,13 @@ test('a link opens for a guest, and stays dead once the agent has been private',
   await button(page, 'Start chat').click();
   await send(page, 'From Prague');
   await expect(text(page, 'and start again.')).toBeVisible();
-  await page.reload({ waitUntil: 'networkidle' });
 
-  await changeAgent(member, agent, { visibility: 'private' });
-  await changeAgent(member, agent, { visibility: 'shared' });
+  // Revoke access while the request is in flight. Any earlier, a refetch of the thread could disable Send.
+  await page.route('**/functions/v1/chat', async (route) => {
+    await changeAgent(member, agent, { visibility: 'private' });
+    await changeAgent(member, agent, { visibility: 'shared' });
+    await route.continue();
+  });
   await send(page, 'Still there?');
   await expect(text(page, 'Agent removed. You can still read')).toBeVisible();
   await expect(text(page, 'From Prague')).toBeVisible();
