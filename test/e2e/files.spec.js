@@ -1,9 +1,13 @@
+import { writeFile } from 'node:fs/promises';
 import { utils, write } from 'xlsx';
 import { button, expect, field, heading, inspect, send, tab, test, text } from '../support/app.js';
-import { addFile, ANALYSIS, chooseFile } from '../support/files.js';
+import { addFile, ANALYSIS, chooseFile, openFileChooser } from '../support/files.js';
 import { pdfOf, pictures, recordingOf, silence, tone } from '../support/sampleFiles.js';
 import { dataOf, newId } from '../support/stack.js';
 import { DOWN, modelRequests, standIn } from '../support/standIn.js';
+
+// Playwright copies the body of each intercepted request, which slows a multi-part upload.
+const INTERCEPTED_UPLOAD_TIMEOUT_MS = 90_000;
 
 const filesOf = (member) => dataOf(member.client.from('file_assets').select());
 const getPlaybackSeconds = (page) => page.locator('video').evaluate((player) => player.currentTime);
@@ -11,6 +15,12 @@ const getPlaybackSeconds = (page) => page.locator('video').evaluate((player) => 
 // Call this before pausing: a pause during the seek rejects the browser's play() promise, which expo-video discards.
 async function expectPlaybackFrom(page, startSeconds) {
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(startSeconds + 1);
+}
+
+// Playwright copies an in-memory file into the page, which takes seconds for a large one. A path needs no copy.
+async function chooseFileByPath(opener, filePath) {
+  const fileChooser = await openFileChooser(opener);
+  await fileChooser.setFiles(filePath);
 }
 
 async function upload(page, name, content) {
@@ -94,7 +104,9 @@ test('a broken upload says why, and goes on from where it stopped, even after th
   app,
   member,
 }) => {
-  const wave = await recordingOf('wav', tone(220, 44100));
+  test.slow();
+  const wavPath = test.info().outputPath('talk.wav');
+  await writeFile(wavPath, await recordingOf('wav', tone(220, 44100)));
   const sent = [];
   let dropping = true;
   await app.route('**/storage/v1/object/files/**', (route) => {
@@ -103,8 +115,9 @@ test('a broken upload says why, and goes on from where it stopped, even after th
     sent.push(part);
     return route.continue();
   });
-  await upload(app, 'talk.wav', wave);
-  await expect(app.getByRole('alert')).toContainText('cannot be reached');
+  await app.goto('/new-file');
+  await chooseFileByPath(button(app, 'Choose a file'), wavPath);
+  await expect(app.getByRole('alert')).toContainText('cannot be reached', { timeout: INTERCEPTED_UPLOAD_TIMEOUT_MS });
   await expect.poll(() => filesOf(member)).toMatchObject([{ status: 'failed', progress: 0.75 }]);
   await inspect(app, 'file-failed');
 
@@ -112,8 +125,8 @@ test('a broken upload says why, and goes on from where it stopped, even after th
   await app.reload();
   await chooseFile(button(app, 'Retry'), 'talk.wav', 'something else');
   await expect(app.getByRole('alert')).toContainText('a different file');
-  await chooseFile(button(app, 'Retry'), 'talk.wav', wave);
-  await expect(button(app, 'Play')).toBeVisible();
+  await chooseFileByPath(button(app, 'Retry'), wavPath);
+  await expect(button(app, 'Play')).toBeVisible({ timeout: INTERCEPTED_UPLOAD_TIMEOUT_MS });
   expect(sent.sort()).toEqual(['0', '1', '2', '3']);
 
   await app.reload();

@@ -59,8 +59,14 @@ export const ANALYSIS = {
   },
 };
 
-/** In a browser, presses a button that opens the picker, and picks a file whose MIME type is wrong. */
+/** Clicks the `opener` locator and returns the Playwright FileChooser that it opens. */
+export async function openFileChooser(opener) {
+  const [fileChooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
+  return fileChooser;
+}
+
+/** Clicks `opener` and selects an in-memory file with a deliberately incorrect MIME type. */
 export async function chooseFile(opener, name, content) {
-  const [picker] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
-  await picker.setFiles({ name, mimeType: 'image/png', buffer: Buffer.from(content) });
+  const fileChooser = await openFileChooser(opener);
+  await fileChooser.setFiles({ name, mimeType: 'image/png', buffer: Buffer.from(content) });
 }
