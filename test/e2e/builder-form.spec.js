@@ -2,6 +2,7 @@ import { samplePicture } from '../../dev/standin/samplePicture.js';
 import { addAgent, agentsOf, changeAgent, proposal, RAIL_SCOUT } from '../support/agents.js';
 import { button, expect, field, heading, inspect, radio, send, sheet, tab, test, text } from '../support/app.js';
 import { fillForm, startForm, submitForm } from '../support/builder.js';
+import { openFileChooser } from '../support/files.js';
 import { standIn } from '../support/standIn.js';
 
 const VALID = { Name: 'Rail Scout', Role: RAIL_SCOUT.role };
@@ -18,8 +19,7 @@ const loadedPictures = (page) =>
 
 async function openPhotos(page) {
   await button(page, 'Photo').click();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose from photos').click()]);
-  return chooser;
+  return openFileChooser(button(page, 'Choose from photos'));
 }
 
 test('the form says what is missing, saves text exactly, and its agent answers', async ({ app, member }) => {

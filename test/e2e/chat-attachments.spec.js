@@ -1,7 +1,6 @@
 import { samplePicture } from '../../dev/standin/samplePicture.js';
 import { button, expect, field, inspect, send, test, text } from '../support/app.js';
-import { pickWith } from '../support/chat.js';
-import { addFile } from '../support/files.js';
+import { addFile, selectFile } from '../support/files.js';
 import { recordedChat } from '../support/recorded.js';
 import { dataOf } from '../support/stack.js';
 import { modelRequests, standIn } from '../support/standIn.js';
@@ -14,7 +13,7 @@ test('a photo is shrunk, kept with the draft and sent, and a model that cannot s
   await app.goto('/chats');
   await button(app, 'Solve a question from a photo').click();
   await inspect(app, 'thread-attach');
-  await pickWith(app, 'Take a photo', photo);
+  await selectFile(button(app, 'Take a photo'), photo);
   await expect(button(app, 'Remove the photo')).toBeVisible();
   await app.reload();
   await expect(button(app, 'Remove the photo')).toBeVisible();
@@ -28,7 +27,7 @@ test('a photo is shrunk, kept with the draft and sent, and a model that cannot s
   expect(await app.evaluate(widthOf, sent.url)).toBe(1280);
 
   await button(app, 'Attach').click();
-  await pickWith(app, 'Choose from photos', photo);
+  await selectFile(button(app, 'Choose from photos'), photo);
   await button(app, 'Send').click();
   await expect(app.getByRole('alert')).toContainText('cannot see pictures');
   await expect(app.getByRole('img', { name: 'Your photo' })).toHaveCount(2);
@@ -41,7 +40,7 @@ test('an attached file holds Send back until it is analysed, and then informs th
   await app.goto('/chat');
   await field(app, 'Message').fill('How much is the rent?');
   await button(app, 'Attach').click();
-  await pickWith(app, 'Choose a file', {
+  await selectFile(button(app, 'Choose a file'), {
     name: 'lease.txt',
     mimeType: 'text/plain',
     buffer: Buffer.from('The rent is 900.'),

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { utils, write } from 'xlsx';
 import { button, expect, field, heading, inspect, send, tab, test, text } from '../support/app.js';
-import { addFile, ANALYSIS, chooseFile, openFileChooser } from '../support/files.js';
+import { addFile, ANALYSIS, chooseFile, selectFile } from '../support/files.js';
 import { pdfOf, pictures, recordingOf, silence, tone } from '../support/sampleFiles.js';
 import { dataOf, newId } from '../support/stack.js';
 import { DOWN, modelRequests, standIn } from '../support/standIn.js';
@@ -15,12 +15,6 @@ const getPlaybackSeconds = (page) => page.locator('video').evaluate((player) => 
 // Call this before pausing: a pause during the seek rejects the browser's play() promise, which expo-video discards.
 async function expectPlaybackFrom(page, startSeconds) {
   await expect.poll(() => getPlaybackSeconds(page)).toBeGreaterThan(startSeconds + 1);
-}
-
-// Playwright copies an in-memory file into the page, which takes seconds for a large one. A path needs no copy.
-async function chooseFileByPath(opener, filePath) {
-  const fileChooser = await openFileChooser(opener);
-  await fileChooser.setFiles(filePath);
 }
 
 async function upload(page, name, content) {
@@ -116,7 +110,7 @@ test('a broken upload says why, and goes on from where it stopped, even after th
     return route.continue();
   });
   await app.goto('/new-file');
-  await chooseFileByPath(button(app, 'Choose a file'), wavPath);
+  await selectFile(button(app, 'Choose a file'), wavPath);
   await expect(app.getByRole('alert')).toContainText('cannot be reached', { timeout: INTERCEPTED_UPLOAD_TIMEOUT_MS });
   await expect.poll(() => filesOf(member)).toMatchObject([{ status: 'failed', progress: 0.75 }]);
   await inspect(app, 'file-failed');
@@ -125,7 +119,7 @@ test('a broken upload says why, and goes on from where it stopped, even after th
   await app.reload();
   await chooseFile(button(app, 'Retry'), 'talk.wav', 'something else');
   await expect(app.getByRole('alert')).toContainText('a different file');
-  await chooseFileByPath(button(app, 'Retry'), wavPath);
+  await selectFile(button(app, 'Retry'), wavPath);
   await expect(button(app, 'Play')).toBeVisible({ timeout: INTERCEPTED_UPLOAD_TIMEOUT_MS });
   expect(sent.sort()).toEqual(['0', '1', '2', '3']);
 

@@ -1,12 +1,11 @@
 import { button, expect, field, heading, inspect, radio, sheet, test, text } from '../support/app.js';
+import { selectFile } from '../support/files.js';
 import { nextTask } from '../support/songs.js';
 import { dataOf } from '../support/stack.js';
 import { DOWN, standIn } from '../support/standIn.js';
 
 async function importFile(page, name, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import a TXT file').click();
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
+  await selectFile(button(page, 'Import a TXT file'), { name, mimeType: 'text/plain', buffer });
 }
 
 async function typeSong(page) {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { readPdf } from '../../supabase/functions/analysis-step/readers/pdf.js';
 import { button, expect, field, heading, inspect, radio, sheet, test, text } from '../support/app.js';
 import { addDeck, readPptx, READY, writtenSlides } from '../support/decks.js';
+import { selectFile } from '../support/files.js';
 import { newId } from '../support/stack.js';
 import { DOWN, modelRequests, standIn } from '../support/standIn.js';
 
@@ -136,8 +137,11 @@ test('a guest is sent to Sign-in, and a deleted deck says so', async ({ app, dev
 
 test('a deck is made from a document alone', async ({ app }) => {
   await app.goto('/slides');
-  const [chooser] = await Promise.all([app.waitForEvent('filechooser'), button(app, 'Upload a document').click()]);
-  await chooser.setFiles({ name: 'sales.txt', mimeType: 'text/plain', buffer: Buffer.from('Lantern sales doubled.') });
+  await selectFile(button(app, 'Upload a document'), {
+    name: 'sales.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Lantern sales doubled.'),
+  });
   await expect(text(app, 'sales.txt')).toBeVisible();
   await inspect(app, 'slides-document');
   await button(app, 'Next').click();

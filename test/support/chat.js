@@ -13,12 +13,6 @@ export async function holdAndChoose(target, action) {
   await button(sheet(page), action).click();
 }
 
-/** Answers the picker that a button opens with a file. */
-export async function pickWith(page, label, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
-  await chooser.setFiles(file);
-}
-
 /** The address of the page that a click opens. */
 export async function pageOpenedBy(link) {
   const [opened] = await Promise.all([link.page().context().waitForEvent('page'), link.click()]);

@@ -65,8 +65,12 @@ export async function openFileChooser(opener) {
   return fileChooser;
 }
 
-/** Clicks `opener` and selects an in-memory file with a deliberately incorrect MIME type. */
-export async function chooseFile(opener, name, content) {
+/** Clicks `opener` and selects `file`: `{name, mimeType, buffer}`, or a path, which avoids copying a large buffer. */
+export async function selectFile(opener, file) {
   const fileChooser = await openFileChooser(opener);
-  await fileChooser.setFiles({ name, mimeType: 'image/png', buffer: Buffer.from(content) });
+  await fileChooser.setFiles(file);
 }
+
+/** Clicks `opener` and selects an in-memory file with a deliberately incorrect MIME type. */
+export const chooseFile = (opener, name, content) =>
+  selectFile(opener, { name, mimeType: 'image/png', buffer: Buffer.from(content) });
