@@ -44,6 +44,7 @@ test('a 10-minute MP3 gets an intro, a mind map, key points and timed subtitles 
   await expectPlaybackFrom(app, 24);
   await button(app, 'Pause').click();
   await expect(button(app, 'Play')).toBeVisible();
+  expect(await getPlaybackSeconds(app)).toBeGreaterThanOrEqual(24);
   await inspect(app, 'file-subtitles');
 });
 
@@ -130,6 +131,7 @@ test('a broken upload says why, and goes on from where it stopped, even after th
   await expectPlaybackFrom(app, 24);
   await button(app, 'Pause').click();
   await expect(button(app, 'Play')).toBeVisible();
+  expect(await getPlaybackSeconds(app)).toBeGreaterThanOrEqual(24);
   expect(await app.locator('video').evaluate((player) => player.duration)).toBe(220);
 });
 
